@@ -1,0 +1,34 @@
+/** A place in the app's own folder, such as `takes/<id>.m4a`. iOS moves that folder on update. */
+export type AppPath = string;
+
+/** An AppPath, or the address of a file from outside (`file:`, `content:` or `blob:`). */
+export type Uri = string;
+
+export interface FileReader {
+  readonly sizeBytes: number;
+  read(startByte: number, endByte: number): Promise<Uint8Array<ArrayBuffer>>;
+  close(): void;
+}
+
+export interface FileWriter {
+  /** Appends, or writes at `atByte`. Once this resolves, the bytes survive a crash of the app. */
+  write(bytes: Uint8Array, atByte?: number): Promise<void>;
+  close(): Promise<void>;
+}
+
+/** Calls reject with NO_SPACE, FILE_MISSING or STORAGE_FAILED. Parent folders are made as needed. */
+export interface Files {
+  open(uri: Uri): Promise<FileReader>;
+  create(path: AppPath): Promise<FileWriter>;
+  /** Null when there is no such file. */
+  sizeBytes(uri: Uri): Promise<number | null>;
+  copy(from: Uri, to: AppPath, signal?: AbortSignal): Promise<void>;
+  move(from: AppPath, to: AppPath): Promise<void>;
+  /** Removes a file or a whole folder. One that is already gone is no error. */
+  remove(path: AppPath): Promise<void>;
+  /** The names in a folder; none when it does not exist. */
+  list(folder: AppPath): Promise<string[]>;
+  freeBytes(): Promise<number>;
+  /** An address that a video player can open, valid until released. */
+  playableUrl(uri: Uri): Promise<{ url: string; release(): void }>;
+}
