@@ -1,0 +1,5 @@
+import { Screen } from '../../ui/Screen';
+
+export function PartyScreen() {
+  return <Screen title="Party">{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../../ui/Screen';
+
+export function FeedbackScreen() {
+  return <Screen title="Feedback">{null}</Screen>;
+}

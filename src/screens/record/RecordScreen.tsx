@@ -1,0 +1,5 @@
+import { Screen } from '../../ui/Screen';
+
+export function RecordScreen() {
+  return <Screen title="Record">{null}</Screen>;
+}

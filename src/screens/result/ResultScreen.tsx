@@ -1,0 +1,5 @@
+import { Screen } from '../../ui/Screen';
+
+export function ResultScreen() {
+  return <Screen title="Result">{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../../ui/Screen';
+
+export function VideoResultScreen() {
+  return <Screen title="VideoResult">{null}</Screen>;
+}
