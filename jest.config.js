@@ -19,7 +19,6 @@ const common = {
   transform: { '\\.(m?js|tsx?)$': ['babel-jest', { caller: { name: 'metro', platform: 'ios' } }] },
   transformIgnorePatterns: [
     `/node_modules/(?!${ES_MODULES.join('|')})`,
-    '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],
 };
@@ -29,9 +28,7 @@ const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   transform: { '\\.mjs$': ['babel-jest', { caller: { name: 'metro', platform } }] },
-  resolver: 'react-native-reanimated/jest/resolver',
   testMatch: ['<rootDir>/tests/phone/**/*.test.ts?(x)'],
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/tests/phone/setup.ts'],
 });
 

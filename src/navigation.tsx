@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
+import { Arrivals } from './screens/Arrivals';
 import { ChallengeScreen } from './screens/challenge/ChallengeScreen';
 import { PartyScreen } from './screens/challenge/PartyScreen';
 import { DeviceCheckScreen } from './screens/device-check/DeviceCheckScreen';
@@ -16,7 +17,7 @@ import { MoreScreen } from './screens/more/MoreScreen';
 import { ChoosePartScreen } from './screens/part/ChoosePartScreen';
 import { RecordScreen } from './screens/record/RecordScreen';
 import { ResultScreen } from './screens/result/ResultScreen';
-import type { Routes, TabRoutes } from './screens/routes';
+import { navigationRef, type Routes, type TabRoutes } from './screens/routes';
 import { TabBar } from './screens/TabBar';
 import { VideoResultScreen } from './screens/video/VideoResultScreen';
 import { useTheme } from './ui/theme';
@@ -40,6 +41,7 @@ export function Navigation() {
   const base = isDark ? DarkTheme : DefaultTheme;
   return (
     <NavigationContainer
+      ref={navigationRef}
       theme={{ ...base, colors: { ...base.colors, background } }}
       direction={i18n.dir()}
       linking={Platform.OS === 'web' ? webLinks : undefined}
@@ -58,6 +60,7 @@ export function Navigation() {
         <Stack.Screen name="Licences" component={LicencesScreen} />
         <Stack.Screen name="DeviceCheck" component={DeviceCheckScreen} />
       </Stack.Navigator>
+      <Arrivals />
     </NavigationContainer>
   );
 }

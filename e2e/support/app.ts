@@ -54,5 +54,6 @@ export const storedFiles = (page) =>
       }
       return paths;
     };
-    return (await walk(await navigator.storage.getDirectory(), '')).sort();
+    const paths = await walk(await navigator.storage.getDirectory(), '');
+    return paths.map((path) => path.replace('voice-reversal-recorder/', '')).sort();
   });

@@ -51,3 +51,7 @@ export function totalPitch(effects: EffectSettings): { semitones: number; isClam
   const semitones = Math.max(-MAX_TOTAL_PITCH_SEMITONES, Math.min(MAX_TOTAL_PITCH_SEMITONES, sum));
   return { semitones, isClamped: semitones !== sum };
 }
+
+export function isNeutral(effects: EffectSettings): boolean {
+  return sameEffects(effects, NEUTRAL_EFFECTS);
+}

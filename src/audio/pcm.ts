@@ -54,3 +54,36 @@ export function sourceOf(pcm: Pcm, direction: Direction = 'original'): PcmSource
     },
   };
 }
+
+/** A view of a Web Audio buffer. */
+export function pcmOfBuffer(buffer: {
+  sampleRate: number;
+  numberOfChannels: number;
+  getChannelData(index: number): Float32Array;
+}): Pcm {
+  const channels = Array.from({ length: buffer.numberOfChannels }, (_, index) =>
+    buffer.getChannelData(index),
+  );
+  return { sampleRate: buffer.sampleRate, channels };
+}
+
+/** Sounds of one layout, one after the other. */
+export function joinSources(parts: readonly PcmSource[]): PcmSource {
+  const frameCount = parts.reduce((sum, part) => sum + part.frameCount, 0);
+  return {
+    ...parts[0],
+    frameCount,
+    read(startFrame, endFrame) {
+      const length = Math.max(0, Math.min(endFrame, frameCount) - startFrame);
+      const joined = Array.from({ length: parts[0].channelCount }, () => new Float32Array(length));
+      let offset = -startFrame;
+      for (const part of parts) {
+        const [from, to] = [Math.max(0, -offset), Math.min(part.frameCount, length - offset)];
+        if (from < to)
+          part.read(from, to).forEach((piece, i) => joined[i].set(piece, offset + from));
+        offset += part.frameCount;
+      }
+      return joined;
+    },
+  };
+}

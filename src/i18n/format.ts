@@ -24,10 +24,20 @@ export function formatPercent(fraction: number): string {
   return formatNumber(fraction, { style: 'percent' });
 }
 
+export function formatSpeed(speed: number): string {
+  return `${formatNumber(speed, { minimumFractionDigits: 1 })}×`;
+}
+
 /** A running clock: m:ss, or h:mm:ss from an hour up. */
 export function formatClock(timeMs: number): string {
   const time = dayjs.duration(Math.floor(timeMs / 1000), 'seconds');
   return time.format(time.asHours() >= 1 ? 'H:mm:ss' : 'm:ss');
+}
+
+/** A place in a take, to a tenth of a second. */
+export function formatPosition(timeMs: number): string {
+  const tenths = Math.round(timeMs / 100);
+  return `${formatClock(tenths * 100)}.${tenths % 10}`;
 }
 
 /** A length, to the nearest second and never 0:00. */

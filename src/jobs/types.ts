@@ -1,22 +1,22 @@
 import type { Pcm } from '../audio/pcm';
 import type { AppError } from '../core/errors';
+import type { Task } from '../core/task';
 import type { Uri } from '../platform/files/types';
 import type { PickedFile } from '../platform/pick/types';
+import type { Draft } from '../takes/draft';
 
 export type JobState =
   'queued' | 'decoding' | 'reversing' | 'encoding' | 'done' | 'failed' | 'cancelled';
 
 /** What a result screen can play while the files are still being saved. */
 export type Preview =
-  | { type: 'audio'; name: string; original: Pcm; waveform: number[] }
+  | { type: 'audio'; name: string; original: Pcm }
   | {
       type: 'video';
       name: string;
       originalUri: Uri;
       reversedUri: Uri;
       durationMs: number;
-      width: number;
-      height: number;
     };
 
 export interface Job {
@@ -36,4 +36,21 @@ export interface Job {
   file: PickedFile | null;
   /** True when an earlier launch left this work unfinished. */
   isRecovered: boolean;
+}
+
+export interface JobContext extends Task {
+  draft: Draft;
+  takeId: string;
+  setState(state: 'decoding' | 'reversing' | 'encoding'): void;
+  setPreview(preview: Preview): void;
+}
+
+export interface JobPlan extends Pick<Job, 'inputUri' | 'type' | 'origin'> {
+  file?: PickedFile;
+  takeId?: string;
+  /** A draft that holds the only copy of the input, and so outlives a failure. */
+  draft?: Draft;
+  isRecovered?: boolean;
+  /** Ends by committing its takes. It runs again on Retry. */
+  run(context: JobContext): Promise<void>;
 }

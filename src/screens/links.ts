@@ -48,6 +48,11 @@ function stateOf(query: string): PartialState<NavigationState> {
   return { routes: [tabs, { name, params: takeId ? { takeId } : undefined }] };
 }
 
+/** Makes the browser's Back button lead from the next screen to Library. */
+export function leaveLibraryInHistory(): void {
+  window.history.replaceState(window.history.state, '', '?screen=Library');
+}
+
 export const webLinks: LinkingOptions<Routes> = {
   prefixes: [],
   getPathFromState: (state) => window.location.pathname + queryOf(state as State),

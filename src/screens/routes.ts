@@ -1,7 +1,8 @@
-import type { NavigatorScreenParams } from '@react-navigation/native';
+import { createNavigationContainerRef, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { TimeRange } from '../core/time';
+import { isVideo, type Take } from '../takes/take';
 
 export type TabRoutes = { Record: undefined; Library: undefined; More: undefined };
 
@@ -22,6 +23,8 @@ export type Routes = {
   DeviceCheck: undefined;
 };
 
+export const navigationRef = createNavigationContainerRef<Routes>();
+
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
 
 declare global {
@@ -29,4 +32,8 @@ declare global {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging
     interface RootParamList extends Routes {}
   }
+}
+
+export function resultRouteOf(take: Pick<Take, 'kind'>): 'Result' | 'VideoResult' {
+  return isVideo(take) ? 'VideoResult' : 'Result';
 }

@@ -1,6 +1,5 @@
 import { memo, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { Animated, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { LayoutDirection } from './LayoutDirection';
@@ -18,7 +17,7 @@ interface Props {
   /** Fits the tallest bar unless given. */
   gain?: number;
   /** From 0 to 1: the part before it is in full colour. It moves without a render. */
-  played?: SharedValue<number>;
+  played?: Animated.Value;
 }
 
 /** A picture of a sound, hidden from screen readers. */
@@ -62,19 +61,18 @@ export const Waveform = memo(function Waveform({
 });
 
 interface PlayedPartProps {
-  played: SharedValue<number>;
+  played: Animated.Value;
   width: number;
   children: React.ReactNode;
 }
 
 /** A window slides in while its content slides the other way, so that nothing is laid out again. */
 function PlayedPart({ played, width, children }: PlayedPartProps) {
-  const hidden = (): number => {
-    'worklet';
-    return (1 - Math.max(0, Math.min(1, played.get()))) * width;
+  const slideFrom = (startX: number) => {
+    const range = { inputRange: [0, 1], outputRange: [startX, 0], extrapolate: 'clamp' as const };
+    return { transform: [{ translateX: played.interpolate(range) }] };
   };
-  const pane = useAnimatedStyle(() => ({ transform: [{ translateX: -hidden() }] }));
-  const content = useAnimatedStyle(() => ({ transform: [{ translateX: hidden() }] }));
+  const [pane, content] = [slideFrom(-width), slideFrom(width)];
   return (
     <Animated.View style={[StyleSheet.absoluteFill, styles.picture, pane]}>
       <Animated.View style={content}>{children}</Animated.View>

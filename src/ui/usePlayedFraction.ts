@@ -1,25 +1,33 @@
-import { useEffect } from 'react';
-import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { useEffect, useState } from 'react';
+import { Animated, Platform } from 'react-native';
 
 import type { Player } from '../playback/types';
 
-/** How far the player is, from 0 to 1, following the display's rate without a render. */
-export function usePlayedFraction(player: Player | null): SharedValue<number> {
-  const played = useSharedValue(0);
+/** Calls `onPosition` after every change, and on every frame while playing. Returns how to stop. */
+export function followPlayer(player: Player, onPosition: (positionMs: number) => void): () => void {
+  let frame = 0;
+  const follow = () => {
+    cancelAnimationFrame(frame);
+    onPosition(player.positionMs());
+    if (player.getState().isPlaying) frame = requestAnimationFrame(follow);
+  };
+  follow();
+  const unsubscribe = player.subscribe(follow);
+  return () => {
+    unsubscribe();
+    cancelAnimationFrame(frame);
+  };
+}
+
+export const NATIVE_DRIVER = { useNativeDriver: Platform.OS !== 'web' };
+
+/** How far the player is through a stretch of its sound, from 0 to 1. It moves without a render. */
+export function usePlayedFraction(player: Player | null, startMs = 0, spanMs?: number) {
+  const [played] = useState(() => new Animated.Value(0, NATIVE_DRIVER));
   useEffect(() => {
-    if (!player) return played.set(0);
-    let frame = 0;
-    const follow = () => {
-      cancelAnimationFrame(frame);
-      played.set(player.positionMs() / player.durationMs);
-      if (player.getState().isPlaying) frame = requestAnimationFrame(follow);
-    };
-    follow();
-    const unsubscribe = player.subscribe(follow);
-    return () => {
-      unsubscribe();
-      cancelAnimationFrame(frame);
-    };
-  }, [player, played]);
+    if (!player) return played.setValue(0);
+    const span = spanMs ?? player.durationMs;
+    return followPlayer(player, (positionMs) => played.setValue((positionMs - startMs) / span));
+  }, [player, played, startMs, spanMs]);
   return played;
 }

@@ -2,7 +2,9 @@
 export interface AudioSession {
   /** Call inside a tap that will lead to sound: Safari starts audio only from one. */
   unlock(): void;
-  /** Pauses every player and makes way for the microphone. */
+  /** Before each playback: takes the audio focus and runs the engine. */
+  beginPlayback(): Promise<void>;
+  /** Makes way for the microphone. */
   beginRecording(): Promise<void>;
   /** Sets the loudspeaker up again, whatever the silent switch says. */
   endRecording(): Promise<void>;

@@ -1,30 +1,48 @@
+import type { PcmCollector } from '../../audio/collector';
 import type { Pcm, PcmSource } from '../../audio/pcm';
 import type { Task } from '../../core/task';
 import type { TimeRange } from '../../core/time';
+import type { AacSound, ContainerInfo } from '../container/types';
 import type { AppPath, Uri } from '../files/types';
 
+/** Formats that are read by a decoder of their own, from the first byte on. */
+export type StreamFormat = 'wav' | 'aiff' | 'caf' | 'amr' | 'wma';
+
 /** What a file is, judged by its content. */
-export interface MediaInfo {
-  mimeType: string;
-  /** Without the dot. */
-  extension: string;
-  hasAudio: boolean;
-  /** Cover art is not video. */
-  hasVideo: boolean;
+export interface MediaInfo extends ContainerInfo {
+  sizeBytes: number;
+  streamFormat: StreamFormat | null;
 }
 
-export interface DecodeOptions extends Task {
-  /** Reads only this part of the file. */
-  range?: TimeRange;
-  /** Longer content rejects with AUDIO_TOO_LONG before it is decoded whole; padding is cut. */
-  maxDurationMs?: number;
+export interface DecodeRequest {
+  uri: Uri;
+  info: MediaInfo;
+  range: TimeRange | null;
+  /** Takes the sound, and says when it has enough. */
+  collector: PcmCollector;
+  task: Task;
 }
 
+/** The shape of the `@audio/decode-*` packages. */
+export interface StreamDecoder {
+  decode(bytes: Uint8Array): { channelData: Float32Array[]; sampleRate: number };
+  flush(): { channelData: Float32Array[]; sampleRate: number };
+  free(): void;
+}
+
+/** What each platform supplies. `decode.ts` and `encode.ts` hold the decisions. */
 export interface Codec {
-  /** Rejects with EMPTY_FILE, FILE_TOO_LARGE, PICTURE_FILE or NOT_MEDIA. */
-  identify(uri: Uri): Promise<MediaInfo>;
-  /** The first track that can be decoded, of an audio or video file: 44.1 kHz, mono or stereo. */
-  decodeAudio(uri: Uri, options?: DecodeOptions): Promise<Pcm>;
-  /** Writes AAC-LC in .m4a, which decodes to exactly the source's frames. */
-  encodeAudio(source: PcmSource, path: AppPath, task?: Task): Promise<void>;
+  /** Null for a format that has no such decoder here. */
+  streamDecoder(format: StreamFormat): Promise<StreamDecoder | null>;
+  /** With the system's decoders. Rejects with UNSUPPORTED_CODEC where it has none. */
+  decode(request: DecodeRequest): Promise<Pcm>;
+  /** `scratchPath` may be used as the start of temporary files' paths. */
+  encodeAac(
+    source: PcmSource,
+    bitsPerSecond: number,
+    scratchPath: AppPath,
+    task: Task,
+  ): Promise<AacSound>;
+  /** Starts loading what a job will need, while the user is still recording or picking. */
+  warmUp(): void;
 }

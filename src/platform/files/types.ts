@@ -11,18 +11,21 @@ export interface FileReader {
 }
 
 export interface FileWriter {
-  /** Appends, or writes at `atByte`. Once this resolves, the bytes survive a crash of the app. */
+  /** Goes on from the last write, or writes at `atByte`. Once this resolves, the bytes survive a crash of the app. */
   write(bytes: Uint8Array, atByte?: number): Promise<void>;
   close(): Promise<void>;
 }
 
 /** Calls reject with NO_SPACE, FILE_MISSING or STORAGE_FAILED. Parent folders are made as needed. */
 export interface Files {
+  /** Once at launch: keeps the folder out of backups on iOS, and from eviction in a browser. */
+  protect(): Promise<void>;
   open(uri: Uri): Promise<FileReader>;
-  create(path: AppPath): Promise<FileWriter>;
+  /** Empties a file that exists, unless it is to be kept. */
+  create(path: AppPath, options?: { keep: boolean }): Promise<FileWriter>;
   /** Null when there is no such file. */
   sizeBytes(uri: Uri): Promise<number | null>;
-  copy(from: Uri, to: AppPath, signal?: AbortSignal): Promise<void>;
+  /** Atomic, to a path that is free. */
   move(from: AppPath, to: AppPath): Promise<void>;
   /** Removes a file or a whole folder. One that is already gone is no error. */
   remove(path: AppPath): Promise<void>;

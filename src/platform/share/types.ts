@@ -12,6 +12,8 @@ export type ShareOutcome = 'done' | 'dismissed' | 'needsTap';
 
 /** The caller may remove the file once a call has settled. */
 export interface Sharer {
+  /** Removes the copies that earlier shares left for the receiving app to read. */
+  clearLeftovers(): void;
   shareFile(file: OutgoingFile): Promise<ShareOutcome>;
   /** Into a place that the user picks. */
   saveFile(file: OutgoingFile): Promise<ShareOutcome>;

@@ -1,0 +1,128 @@
+import { joinSources, sourceOf } from '../../audio/pcm';
+import { AppError } from '../../core/errors';
+import { stepOf, together, type Task } from '../../core/task';
+import type { Direction } from '../../core/time';
+import { encodeAac } from '../../platform/codec/encode';
+import { loadContainer } from '../../platform/container';
+import type { AacSound } from '../../platform/container/types';
+import { files } from '../../platform/files';
+import type { AppPath } from '../../platform/files/types';
+import { videoCodec } from '../../platform/video-codec';
+import { forwardFrames, reversedFrames, type PlannedFrame } from '../../video/flip';
+import { bitsPerSecondFor } from '../../video/targetSize';
+import { requireSpace } from '../space';
+import { soundOfClip, type Clip } from './clip';
+
+/** Frames that stand alone need many more bits for the same quality. */
+const ALL_IDR_BIT_RATE_FACTOR = 6;
+
+/** The clip played one way, or one way and then the other. */
+export type Arrangement = readonly Direction[];
+
+/** A rearranged clip that already plays, but is several times too large to keep. */
+export interface RoughCut {
+  path: AppPath;
+  sound: AacSound | null;
+  durationMs: number;
+}
+
+/** Transcodes so that every frame stands alone, and checks that the encoder really did so. */
+async function standAloneFrames(clip: Clip, outputPath: AppPath, task: Task) {
+  const { readFrameTimes } = await loadContainer();
+  const bitsPerSecond = bitsPerSecondFor(clip.size) * ALL_IDR_BIT_RATE_FACTOR;
+  const request = {
+    ...clip.size,
+    inputUri: clip.uri,
+    outputPath,
+    range: clip.range,
+    bitsPerSecond,
+  };
+  for (let allIdrAttempt = 0; allIdrAttempt < videoCodec.allIdrAttempts; allIdrAttempt++) {
+    try {
+      await videoCodec.transcode({ ...request, allIdrAttempt, mayThin: true }, task);
+    } catch (cause) {
+      const code = cause instanceof AppError && cause.code;
+      // An encoder may also refuse one way of asking outright.
+      if (code === 'ENCODE_FAILED' && allIdrAttempt + 1 < videoCodec.allIdrAttempts) continue;
+      if (code !== 'UNSUPPORTED_CODEC') throw cause;
+      throw new AppError(code, { codec: clip.picture.codecName, cause });
+    }
+    const { frames, areAllIdr } = await readFrameTimes(outputPath, task);
+    if (areAllIdr && frames.length > 0) return forwardFrames(frames, clip.durationMs / 1000);
+  }
+  throw new AppError('ENCODE_FAILED');
+}
+
+function arrangeFrames(forward: PlannedFrame[], arrangement: Arrangement, clipSeconds: number) {
+  return arrangement.flatMap((direction, index) =>
+    (direction === 'reversed' ? reversedFrames(forward) : forward).map((frame) => ({
+      ...frame,
+      seconds: frame.seconds + index * clipSeconds,
+    })),
+  );
+}
+
+async function arrangeSounds(
+  clip: Clip,
+  arrangements: readonly Arrangement[],
+  scratch: AppPath,
+  task: Task,
+) {
+  const pcm = await soundOfClip(clip, task);
+  const sounds: (AacSound | null)[] = [];
+  for (const arrangement of arrangements) {
+    const source = pcm && joinSources(arrangement.map((direction) => sourceOf(pcm, direction)));
+    sounds.push(source && (await encodeAac(source, scratch, task)));
+  }
+  return sounds;
+}
+
+/** Only packets change places, so memory stays flat however long or large the clip is. */
+export async function roughCuts(
+  clip: Clip,
+  arrangements: readonly Arrangement[],
+  scratch: AppPath,
+  task: Task,
+): Promise<RoughCut[]> {
+  const copyCount = 1 + arrangements.flat().length;
+  const bytesPerMs = (bitsPerSecondFor(clip.size) * ALL_IDR_BIT_RATE_FACTOR) / 8000;
+  await requireSpace(copyCount * clip.durationMs * bytesPerMs);
+  const uri = `${scratch}.frames.mp4`;
+  const [forward, sounds] = await together(
+    task,
+    (signal) => standAloneFrames(clip, uri, { ...stepOf(task, 0, 0.95), signal }),
+    (signal) => arrangeSounds(clip, arrangements, scratch, { signal }),
+  );
+  const { writeMedia } = await loadContainer();
+  const cuts: RoughCut[] = [];
+  for (const [index, arrangement] of arrangements.entries()) {
+    const frames = arrangeFrames(forward, arrangement, clip.durationMs / 1000);
+    const [path, sound] = [`${scratch}.rough${index}.mp4`, sounds[index]];
+    await writeMedia(path, { picture: { uri, frames }, sound }, stepOf(task, 0.95, 1));
+    cuts.push({ path, sound, durationMs: clip.durationMs * arrangement.length });
+  }
+  await files.remove(uri);
+  return cuts;
+}
+
+/** Compresses a rough cut to an ordinary size, and returns what its take needs to know of the file. */
+export async function finishCut(clip: Clip, cut: RoughCut, path: AppPath, task: Task) {
+  const { sound, durationMs } = cut;
+  const uri = `${path}.picture.mp4`;
+  await videoCodec.transcode(
+    {
+      ...clip.size,
+      inputUri: cut.path,
+      outputPath: uri,
+      range: { startMs: 0, endMs: durationMs },
+      bitsPerSecond: bitsPerSecondFor(clip.size),
+      allIdrAttempt: null,
+      mayThin: false,
+    },
+    stepOf(task, 0, 0.95),
+  );
+  const { writeMedia } = await loadContainer();
+  await writeMedia(path, { picture: { uri }, sound }, stepOf(task, 0.95, 1));
+  await files.remove(uri);
+  return { path, mimeType: 'video/mp4', durationMs, ...clip.size };
+}

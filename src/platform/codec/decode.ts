@@ -1,0 +1,81 @@
+import { codec } from '.';
+import { PcmCollector } from '../../audio/collector';
+import { durationMsOf, slicePcm, type Pcm } from '../../audio/pcm';
+import { AppError, toAppError } from '../../core/errors';
+import { MAX_AUDIO_MS, PADDING_ALLOWANCE_MS } from '../../core/limits';
+import { throwIfCancelled, type Task } from '../../core/task';
+import type { TimeRange } from '../../core/time';
+import { loadContainer } from '../container';
+import type { Uri } from '../files/types';
+import { decodeStream } from './decodeStream';
+import { identify } from './identify';
+import type { DecodeRequest, MediaInfo } from './types';
+
+/** Enough past the limit to be sure of it, however the rate is converted. */
+const OVERRUN_MS = 10;
+
+interface DecodeOptions extends Task {
+  /** Saves identifying the file again. */
+  info?: MediaInfo;
+  /** Reads only this part. */
+  range?: TimeRange | null;
+  /** Five minutes unless given. */
+  maxDurationMs?: number;
+}
+
+const cutTo = (pcm: Pcm, endMs: number) => slicePcm(pcm, { startMs: 0, endMs });
+
+async function fromStream(request: () => DecodeRequest, limitMs: number): Promise<Pcm> {
+  const first = request();
+  const { info, range } = first;
+  const decoder = info.streamFormat && (await codec.streamDecoder(info.streamFormat));
+  let pcm: Pcm | null = null;
+  try {
+    pcm = decoder && (await decodeStream(decoder, first, limitMs));
+  } catch (error) {
+    if (error instanceof AppError) throw error;
+  }
+  if (pcm && durationMsOf(pcm) > 0) return pcm;
+  // These containers can also hold codecs that only the system decodes.
+  return codec.decode(request()).catch((error: unknown) => {
+    if (pcm && range) return pcm;
+    throw error;
+  });
+}
+
+async function fromContainer(request: DecodeRequest, limitMs: number): Promise<Pcm> {
+  if (request.info.soundTracks.length === 0) throw new AppError('NO_AUDIO');
+  if (request.range) return codec.decode(request);
+  const { soundLengthMs } = await loadContainer();
+  const { durationMs, isExact } = await soundLengthMs(request.uri, limitMs);
+  if (durationMs > limitMs) throw new AppError('AUDIO_TOO_LONG', { durationMs });
+  throwIfCancelled(request.task);
+  request.collector.expectedMs = durationMs;
+  const pcm = await codec.decode(request);
+  // Decoders leave in the padding that fills the last packet, which would lead the reversed sound.
+  return isExact ? cutTo(pcm, durationMs) : pcm;
+}
+
+/** The sound of an audio or video file, at 44.1 kHz in mono or stereo. */
+export async function decodeAudio(uri: Uri, options: DecodeOptions = {}): Promise<Pcm> {
+  const { range = null, maxDurationMs = MAX_AUDIO_MS } = options;
+  const info = options.info ?? (await identify(uri));
+  const limitMs = maxDurationMs + PADDING_ALLOWANCE_MS;
+  const rangeMs = range && range.endMs - range.startMs;
+  const request = (): DecodeRequest => {
+    const collector = new PcmCollector(rangeMs ?? limitMs + OVERRUN_MS, options);
+    collector.expectedMs = rangeMs ?? 0;
+    return { uri, info, range, collector, task: options };
+  };
+  try {
+    const pcm = await (info.streamFormat
+      ? fromStream(request, limitMs)
+      : fromContainer(request(), limitMs));
+    throwIfCancelled(options);
+    if (durationMsOf(pcm) <= limitMs) return cutTo(pcm, maxDurationMs);
+    const durationMs = durationMsOf(pcm);
+    throw new AppError('AUDIO_TOO_LONG', { durationMs });
+  } catch (cause) {
+    throw toAppError(cause, 'DECODE_FAILED');
+  }
+}

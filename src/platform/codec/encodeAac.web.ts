@@ -1,0 +1,59 @@
+import { proxy, transfer } from 'comlink';
+
+import { throwIfCancelled, together } from '../../core/task';
+import { AAC_PACKET_FRAMES } from '../container/types';
+import { lazyWorker } from '../lazyWorker.web';
+import type { AacEncoder } from './aac.worker';
+import type { Codec } from './types';
+
+const PRIMING_PACKETS = 1;
+/** Packets encoded twice around each seam and dropped, so that the encoder is settled at the seam. */
+const OVERLAP_PACKETS = { before: 8, after: 4 };
+/** About four seconds. A shorter segment does not repay starting an encoder. */
+const MIN_SEGMENT_PACKETS = 172;
+const MAX_ENCODERS = 8;
+
+export const inAacWorker = lazyWorker<AacEncoder>(
+  () => new Worker(new URL('./aac.worker', window.location.href)),
+);
+
+/** Encoding is most of a job, so it is split over the cores. */
+export const encodeAac: Codec['encodeAac'] = async (source, bitsPerSecond, _scratchPath, task) => {
+  const { sampleRate, channelCount, frameCount } = source;
+  const packetCount = Math.ceil(frameCount / AAC_PACKET_FRAMES) + PRIMING_PACKETS;
+  const encoderCount = Math.min(MAX_ENCODERS, navigator.hardwareConcurrency);
+  const segmentPackets = Math.max(MIN_SEGMENT_PACKETS, Math.ceil(packetCount / encoderCount));
+  let readFrames = 0;
+
+  const encodeFrom = (firstPacket: number) => async (signal: AbortSignal) => {
+    const leadIn = Math.min(firstPacket, OVERLAP_PACKETS.before);
+    const endPacket = firstPacket + segmentPackets + OVERLAP_PACKETS.after;
+    const startFrame = (firstPacket - leadIn) * AAC_PACKET_FRAMES;
+    const endFrame = Math.min(frameCount, endPacket * AAC_PACKET_FRAMES);
+    const read = async (start: number, end: number) => {
+      throwIfCancelled({ signal });
+      readFrames += end - start;
+      task.onProgress?.(Math.min(1, readFrames / frameCount));
+      const channels = source.read(start, end);
+      return transfer(
+        channels,
+        channels.map(({ buffer }) => buffer),
+      );
+    };
+    const segment = { sampleRate, channelCount, bitsPerSecond, startFrame, endFrame };
+    const { packets, config } = await inAacWorker((worker) =>
+      worker.encodeSegment(segment, proxy(read)),
+    ).finally(() => throwIfCancelled({ signal }));
+    return { packets: packets.slice(leadIn, leadIn + segmentPackets), config };
+  };
+
+  const segmentCount = Math.ceil(packetCount / segmentPackets);
+  const steps = Array.from({ length: segmentCount }, (_, i) => encodeFrom(i * segmentPackets));
+  const segments = await together(task, ...steps);
+  return {
+    packets: segments.flatMap(({ packets }) => packets),
+    config: segments[0].config,
+    primingFrames: PRIMING_PACKETS * AAC_PACKET_FRAMES,
+    frameCount,
+  };
+};

@@ -1,0 +1,56 @@
+import { EncodedPacketSink, type Input } from 'mediabunny';
+
+import { AppError } from '../../core/errors';
+import { breathe, type Task } from '../../core/task';
+import type { FrameTime } from '../../video/flip';
+import { isIdrFrame, nalLengthBytesOf } from '../../video/idr';
+import type { Uri } from '../files/types';
+import { codecNameOf, withInput } from './input';
+import { endWithin, movingPictureOf, wholeSeconds } from './sound';
+import type { FrameTimes, PictureInfo } from './types';
+
+export async function requirePicture(input: Input) {
+  const track = await movingPictureOf(input);
+  if (!track) throw new AppError('NO_VIDEO');
+  return track;
+}
+
+export function bytesOf(source: AllowSharedBufferSource | undefined): Uint8Array {
+  if (!source) return new Uint8Array();
+  return ArrayBuffer.isView(source)
+    ? new Uint8Array(source.buffer, source.byteOffset, source.byteLength)
+    : new Uint8Array(source);
+}
+
+/** Reads packets no further than just past `limitMs`. */
+export function inspectPicture(uri: Uri, limitMs: number): Promise<PictureInfo> {
+  return withInput(uri, async (input) => {
+    const track = await requirePicture(input);
+    // Frames before zero are those that an edit list hides.
+    const start = Math.max(0, await track.getFirstTimestamp());
+    const limit = start + limitMs / 1000;
+    const seen = await endWithin(track, limit);
+    const end = seen > limit ? await wholeSeconds(input, track, seen) : seen;
+    return {
+      codecName: await codecNameOf(track),
+      width: await track.getDisplayWidth(),
+      height: await track.getDisplayHeight(),
+      startMs: start * 1000,
+      durationMs: (end - start) * 1000,
+    };
+  });
+}
+
+export function readFrameTimes(uri: Uri, task: Task): Promise<FrameTimes> {
+  return withInput(uri, async (input) => {
+    const [track] = await input.getVideoTracks();
+    const lengthBytes = nalLengthBytesOf(bytesOf((await track.getDecoderConfig())?.description));
+    const frames: FrameTime[] = [];
+    for await (const packet of new EncodedPacketSink(track).packets()) {
+      await breathe(task);
+      if (!isIdrFrame(packet.data, lengthBytes)) return { frames, areAllIdr: false };
+      frames.push({ seconds: packet.timestamp, durationSeconds: packet.duration });
+    }
+    return { frames, areAllIdr: true };
+  });
+}

@@ -1,0 +1,19 @@
+import { File } from 'expo-file-system';
+import { Linking, Platform } from 'react-native';
+
+import { pickedFileOf } from '../pick/pickedFile.native';
+import type { Incoming } from './types';
+
+export const incoming: Incoming = {
+  listen(onFile) {
+    const open = (url: string | null | undefined) => {
+      // iOS copies the file into the app's Inbox. Android lends it through a content provider.
+      const isCopy = Platform.OS === 'ios';
+      const isHandedOver = isCopy ? /^file:\/\/.*[/-]Inbox\/[^/]+$/ : /^content:\/\//;
+      if (url && isHandedOver.test(url)) onFile(pickedFileOf(url, new File(url).name, isCopy));
+    };
+    void Linking.getInitialURL().then(open);
+    const subscription = Linking.addEventListener('url', ({ url }) => open(url));
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,161 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  ECHO_DEPTHS,
+  MAX_PITCH_STEP_SEMITONES,
+  SPEED,
+  totalPitch,
+  VOICES,
+  type EffectSettings,
+} from '../../audio/effectSettings';
+import type { Direction } from '../../core/time';
+import { formatNumber, formatSpeed } from '../../i18n/format';
+import { IconButton } from '../../ui/Button';
+import { Chip } from '../../ui/Chip';
+import { Slider } from '../../ui/Slider';
+import { Text } from '../../ui/Text';
+import { radius, space, useTheme } from '../../ui/theme';
+
+const signed = (semitones: number) =>
+  `\u200E${semitones > 0 ? '+' : semitones < 0 ? '−' : ''}${formatNumber(Math.abs(semitones))}`;
+
+function Row({ label, children }: { label: string; children: ReactNode }) {
+  return (
+    <View style={styles.row}>
+      <Text variant="label" muted style={styles.label}>
+        {label}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+interface Props {
+  effects: EffectSettings;
+  tint: Direction;
+  onChange(effects: EffectSettings): void;
+}
+
+export function EffectsPanel({ effects, tint, onChange }: Props) {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const set = (change: Partial<EffectSettings>) => onChange({ ...effects, ...change });
+  const { speed, pitchSemitones } = effects;
+  const total = totalPitch(effects);
+  const stepPitch = (step: 1 | -1) => ({
+    variant: 'soft' as const,
+    disabled: pitchSemitones * step >= MAX_PITCH_STEP_SEMITONES,
+    onPress: () => set({ pitchSemitones: pitchSemitones + step }),
+  });
+  return (
+    <View style={[styles.panel, { backgroundColor: theme.surface }]}>
+      <Row label={t('result.speed')}>
+        <View style={styles.controls}>
+          <Slider
+            testID="speed-slider"
+            {...SPEED}
+            label={t('result.speed')}
+            value={speed}
+            valueText={formatSpeed(speed)}
+            color={theme[tint].vivid}
+            onChange={(value) => set({ speed: value })}
+            style={styles.fill}
+          />
+          <Text variant="strong">{formatSpeed(speed)}</Text>
+        </View>
+      </Row>
+      <Row label={t('result.pitch')}>
+        <View style={styles.controls}>
+          <IconButton
+            testID="pitch-down"
+            icon={Minus}
+            label={t('result.pitchDown')}
+            {...stepPitch(-1)}
+          />
+          <View accessible aria-live="polite" style={styles.fill}>
+            <Text testID="pitch" variant="strong" centered>
+              {signed(pitchSemitones)}
+            </Text>
+            {total.semitones !== pitchSemitones && (
+              <Text
+                testID="total-pitch"
+                variant="tiny"
+                centered
+                color={total.isClamped ? theme.danger.text : theme.muted}
+              >
+                {t(total.isClamped ? 'result.totalPitchClamped' : 'result.totalPitch', {
+                  semitones: signed(total.semitones),
+                })}
+              </Text>
+            )}
+          </View>
+          <IconButton testID="pitch-up" icon={Plus} label={t('result.pitchUp')} {...stepPitch(1)} />
+        </View>
+      </Row>
+      <Row label={t('result.echo')}>
+        <View
+          role="radiogroup"
+          aria-label={t('result.echo')}
+          style={[styles.controls, styles.chips]}
+        >
+          {ECHO_DEPTHS.map((echoDepth) => (
+            <Chip
+              key={echoDepth}
+              testID={`echo-${echoDepth}`}
+              tint={tint}
+              label={echoDepth === 0 ? t('result.echoOff') : formatNumber(echoDepth)}
+              selected={effects.echoDepth === echoDepth}
+              onPress={() => set({ echoDepth })}
+              style={styles.chip}
+            />
+          ))}
+        </View>
+      </Row>
+      <Row label={t('result.voice')}>
+        <View
+          role="radiogroup"
+          aria-label={t('result.voice')}
+          style={[styles.controls, styles.chips]}
+        >
+          {VOICES.map((voice) => (
+            <Chip
+              key={voice}
+              testID={`voice-${voice}`}
+              tint={tint}
+              label={t(`result.voices.${voice}`)}
+              selected={effects.voice === voice}
+              onPress={() => set({ voice })}
+              style={[styles.chip, styles.third]}
+            />
+          ))}
+        </View>
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    gap: space.xs + space.xxs,
+    padding: space.md,
+    paddingTop: space.xs,
+    borderRadius: radius.lg,
+  },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  label: { minWidth: 56 },
+  controls: {
+    flexGrow: 1,
+    flexBasis: 240,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+  },
+  chips: { flexWrap: 'wrap', gap: space.xs },
+  chip: { flexGrow: 1, paddingHorizontal: space.xs },
+  third: { minWidth: '30%' },
+  fill: { flex: 1 },
+});
