@@ -44,8 +44,8 @@ export async function downloaded(page, action = () => shown(page, 'share').click
 }
 
 /** Every file in the app's folder, as sorted paths. */
-export const storedFiles = (page) =>
-  page.evaluate(async () => {
+export const storedFiles = (page, under = '') =>
+  page.evaluate(async (wanted) => {
     const walk = async (folder, prefix) => {
       const paths = [];
       for await (const [name, entry] of folder.entries()) {
@@ -55,5 +55,15 @@ export const storedFiles = (page) =>
       return paths;
     };
     const paths = await walk(await navigator.storage.getDirectory(), '');
-    return paths.map((path) => path.replace('voice-reversal-recorder/', '')).sort();
-  });
+    return paths
+      .map((path) => path.replace('voice-reversal-recorder/', ''))
+      .filter((path) => path.startsWith(wanted))
+      .sort();
+  }, under);
+
+export const takeFiles = (page) => storedFiles(page, 'takes/');
+
+export async function openLibrary(page) {
+  await page.goto('/?screen=Library');
+  await expect(shown(page, 'library-screen')).toBeVisible();
+}
