@@ -26,7 +26,12 @@ export function speech(text = 'The quick brown fox jumps over the lazy dog') {
 /** How ffmpeg sees `reversedPath` beside the mirror image of `sourcePath`. */
 export function judgeReversal(sourcePath, reversedPath) {
   const { codec_name: codec, sample_rate: sampleRate, duration } = ffprobe(reversedPath).audio;
-  const mirrored = decodeChannels(sourcePath).map((channel) => channel.reverse());
+  // ffmpeg leaves in the padding of an .m4a file's last packet.
+  const { audio, format } = ffprobe(sourcePath);
+  const frames = format.format_name.includes('m4a')
+    ? Math.round(audio.duration * 44100)
+    : undefined;
+  const mirrored = decodeChannels(sourcePath).map((channel) => channel.slice(0, frames).reverse());
   const matches = decodeChannels(reversedPath).map((channel, i) => align(mirrored[i], channel, 60));
   return {
     format: `${codec} ${sampleRate} Hz x${matches.length}`,

@@ -15,6 +15,8 @@ import { soundOfClip, type Clip } from './clip';
 
 /** Frames that stand alone need many more bits for the same quality. */
 const ALL_IDR_BIT_RATE_FACTOR = 6;
+/** Media3's frame dropper saves nothing below this, and can lose a clip's last frame. */
+const THIN_ABOVE_FRAME_RATE = 45;
 
 /** The clip played one way, or one way and then the other. */
 export type Arrangement = readonly Direction[];
@@ -37,9 +39,10 @@ async function standAloneFrames(clip: Clip, outputPath: AppPath, task: Task) {
     range: clip.range,
     bitsPerSecond,
   };
+  const mayThin = clip.picture.frameRate > THIN_ABOVE_FRAME_RATE;
   for (let allIdrAttempt = 0; allIdrAttempt < videoCodec.allIdrAttempts; allIdrAttempt++) {
     try {
-      await videoCodec.transcode({ ...request, allIdrAttempt, mayThin: true }, task);
+      await videoCodec.transcode({ ...request, allIdrAttempt, mayThin }, task);
     } catch (cause) {
       const code = cause instanceof AppError && cause.code;
       // An encoder may also refuse one way of asking outright.

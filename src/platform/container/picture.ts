@@ -9,6 +9,8 @@ import { codecNameOf, withInput } from './input';
 import { endWithin, movingPictureOf, wholeSeconds } from './sound';
 import type { FrameTimes, PictureInfo } from './types';
 
+const FRAMES_FOR_RATE = 120;
+
 export async function requirePicture(input: Input) {
   const track = await movingPictureOf(input);
   if (!track) throw new AppError('NO_VIDEO');
@@ -33,6 +35,7 @@ export function inspectPicture(uri: Uri, limitMs: number): Promise<PictureInfo> 
     const end = seen > limit ? await wholeSeconds(input, track, seen) : seen;
     return {
       codecName: await codecNameOf(track),
+      frameRate: (await track.computePacketStats(FRAMES_FOR_RATE)).averagePacketRate,
       width: await track.getDisplayWidth(),
       height: await track.getDisplayHeight(),
       startMs: start * 1000,

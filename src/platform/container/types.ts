@@ -32,6 +32,8 @@ export interface ContainerInfo {
 
 export interface PictureInfo extends Size {
   codecName: string;
+  /** Over its first frames. */
+  frameRate: number;
   /** Where the picture starts on the file's clock. */
   startMs: number;
   durationMs: number;

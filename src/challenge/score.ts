@@ -1,0 +1,100 @@
+import type { Pcm } from '../audio/pcm';
+import { clamp } from '../core/clamp';
+import type { Task } from '../core/task';
+import type { TimeRange } from '../core/time';
+import { alignedSimilarity } from './align';
+import { FEATURE_COUNT, featuresOf } from './features';
+import { FRAME_MS } from './spectrum';
+import { articulationOf, speechOf } from './speech';
+
+const MIN_SPEECH_FRAMES = 5;
+/** How much higher the attempt's formants may lie than the source's: from a child's copy of a man to the reverse. */
+const WARPS = [0.76, 0.87, 1, 1.15, 1.32];
+const ROTATIONS = [0.35, 0.5, 0.65];
+/** Not all of it: a phrase that repeats itself also fits when it is rotated. */
+const CHANCE_WEIGHT = 0.75;
+/** From similarity beyond chance to points. */
+const SCALE = [
+  [0.04, 0],
+  [0.13, 20],
+  [0.2, 42],
+  [0.27, 72],
+  [0.35, 84],
+  [0.5, 94],
+  [0.65, 100],
+];
+/** An attempt's articulation, as a share of the source's, for no points and for all of them. */
+const ARTICULATION = { none: 0.15, full: 0.4 };
+
+export interface Verdict {
+  /** From 0 to 100. */
+  score: number;
+  /** The same for each piece asked about. */
+  marks: number[];
+}
+
+function onScale(excess: number): number {
+  const upper = SCALE.findIndex(([at]) => at >= excess);
+  if (upper <= 0) return upper === 0 ? 0 : 100;
+  const [[fromAt, from], [toAt, to]] = [SCALE[upper - 1], SCALE[upper]];
+  return from + ((to - from) * (excess - fromAt)) / (toAt - fromAt);
+}
+
+/** How well the same sounds fit in the wrong order: what this voice in this room gets for nothing. */
+async function chanceSimilarity(
+  source: Float32Array,
+  attempt: Float32Array,
+  task: Task,
+): Promise<number> {
+  let sum = 0;
+  for (const share of ROTATIONS) {
+    const cut = Math.round((share * attempt.length) / FEATURE_COUNT) * FEATURE_COUNT;
+    const rotated = new Float32Array(attempt.length);
+    rotated.set(attempt.subarray(cut));
+    rotated.set(attempt.subarray(0, cut), attempt.length - cut);
+    sum += (await alignedSimilarity(source, rotated, task)).overall;
+  }
+  return sum / ROTATIONS.length;
+}
+
+/** How well `flipped` says what `source` says, whoever speaks. `pieces` are in the source's time. */
+export async function scoreAttempt(
+  source: Pcm,
+  flipped: Pcm,
+  pieces: readonly TimeRange[] = [],
+  task: Task = {},
+): Promise<Verdict> {
+  const [said, echoed] = [await speechOf(source, task), await speechOf(flipped, task)];
+  if (Math.min(said.frames.length, echoed.frames.length) < MIN_SPEECH_FRAMES) {
+    return { score: 0, marks: pieces.map(() => 0) };
+  }
+  let best = { overall: -Infinity, byFrame: new Float32Array(), sides: [] as Float32Array[] };
+  for (const warp of WARPS) {
+    // Half the warp goes each way, so that neither side runs out of spectrum.
+    const sides = [
+      await featuresOf(said, warp ** -0.5, task),
+      await featuresOf(echoed, warp ** 0.5, task),
+    ];
+    const match = await alignedSimilarity(sides[0], sides[1], task);
+    if (match.overall > best.overall) best = { ...match, sides };
+  }
+  const chance = await chanceSimilarity(best.sides[0], best.sides[1], task);
+  const articulation =
+    (await articulationOf(echoed, task)) / ((await articulationOf(said, task)) || 1e-9);
+  const spoken = clamp(
+    (articulation - ARTICULATION.none) / (ARTICULATION.full - ARTICULATION.none),
+    0,
+    1,
+  );
+  const toScore = (similarity: number) =>
+    Math.round(spoken * onScale(similarity - CHANCE_WEIGHT * chance));
+  const marks = pieces.map(({ startMs, endMs }) => {
+    const isInside = (index: number) =>
+      said.frames[index] * FRAME_MS >= startMs && said.frames[index] * FRAME_MS < endMs;
+    const inside = best.byFrame.filter((_, index) => isInside(index));
+    return toScore(
+      inside.length ? inside.reduce((sum, value) => sum + value) / inside.length : best.overall,
+    );
+  });
+  return { score: toScore(best.overall), marks };
+}
