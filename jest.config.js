@@ -16,6 +16,8 @@ const ES_MODULES = [
 ];
 
 const common = {
+  // Looking a global up in Jest's sandbox is slow enough to dominate signal processing.
+  sandboxInjectedGlobals: ['Math'],
   transform: { '\\.(m?js|tsx?)$': ['babel-jest', { caller: { name: 'metro', platform: 'ios' } }] },
   transformIgnorePatterns: [
     `/node_modules/(?!${ES_MODULES.join('|')})`,
@@ -33,6 +35,7 @@ const phone = (platform) => ({
 });
 
 module.exports = {
+  globalSetup: './tests/engine/build.js',
   testTimeout: 120_000,
   projects: [
     {

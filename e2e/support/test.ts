@@ -1,20 +1,10 @@
 import { test as base, expect } from '@playwright/test';
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import sirv from 'sirv';
+
+import { serve } from './serve';
 
 /** Each worker serves the built app on a free port. Any uncaught error or foreign request fails the test. */
 export const test = base.extend({
-  origin: [
-    async ({ browserName: _ }, use) => {
-      const server = createServer(sirv('dist', { dev: true })).listen(0, '127.0.0.1');
-      await once(server, 'listening');
-      await use(`http://127.0.0.1:${server.address().port}`);
-      server.closeAllConnections();
-      server.close();
-    },
-    { scope: 'worker' },
-  ],
+  origin: [({ browserName: _ }, use) => serve('dist', use), { scope: 'worker' }],
   baseURL: ({ origin }, use) => use(origin),
   permissions: [['microphone'], { option: true }],
   context: async ({ context, origin }, use) => {

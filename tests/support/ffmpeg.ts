@@ -42,3 +42,13 @@ export function decodeChannels(path, channelCount = Math.min(2, ffprobe(path).au
     return frames;
   });
 }
+
+/** Makes stream-copying arguments tag the picture as turned anticlockwise. The way changed in ffmpeg 6. */
+export function withRotation(args, degrees) {
+  const hasOption = execFileSync('ffmpeg', ['-v', 'error', '-h', 'full'], {
+    maxBuffer: 2 ** 26,
+  }).includes('-display_rotation');
+  return hasOption
+    ? ['-display_rotation', degrees, ...args]
+    : [...args, '-metadata:s:v', `rotate=${degrees}`];
+}

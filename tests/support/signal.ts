@@ -38,3 +38,22 @@ export function align(expected, actual, maxLagFrames = 200) {
   }
   return best;
 }
+
+export function concat(parts) {
+  const joined = new Float32Array(parts.reduce((sum, part) => sum + part.length, 0));
+  parts.reduce((at, part) => (joined.set(part, at), at + part.length), 0);
+  return joined;
+}
+
+export const peakOf = (samples) =>
+  samples.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0);
+
+/** The pitch of a plain tone, from its first and last rise through zero. */
+export function hertzOf(samples) {
+  const rises = [];
+  for (let i = 1; i < samples.length; i++) {
+    if (samples[i - 1] < 0 && samples[i] >= 0)
+      rises.push(i - samples[i] / (samples[i] - samples[i - 1]));
+  }
+  return (44100 * (rises.length - 1)) / (rises.at(-1) - rises[0]);
+}

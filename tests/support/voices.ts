@@ -6,7 +6,7 @@ import { join } from 'node:path';
 
 import { createResampler } from '../../src/audio/resample';
 import { Stretcher } from '../../src/audio/stretcher';
-import { rms } from './signal';
+import { concat, rms } from './signal';
 
 export function seededRandom(seed) {
   let state = seed * 7919 + 1;
@@ -14,12 +14,6 @@ export function seededRandom(seed) {
 }
 
 export const pcmOf = (samples) => ({ sampleRate: 44100, channels: [samples] });
-
-export function concat(parts) {
-  const joined = new Float32Array(parts.reduce((sum, part) => sum + part.length, 0));
-  parts.reduce((at, part) => (joined.set(part, at), at + part.length), 0);
-  return joined;
-}
 
 function at44100(wav) {
   const { channelData, sampleRate } = decodeWav(wav);

@@ -76,4 +76,4 @@ export const AudioStudioModule = {
   },
 };
 
-export const streamAudioData = (...args) => require('./audioDecoding').streamAudioData(...args);
+export { AudioStreamError, streamAudioData } from './audioDecoding';
