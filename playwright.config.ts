@@ -3,7 +3,10 @@ import { defineConfig } from '@playwright/test';
 import { launchOptions } from './e2e/support/chromium';
 
 export default defineConfig({
-  testDir: 'e2e',
+  ...(process.env.MEDIA_FOLDER
+    ? { testDir: 'e2e/files' }
+    : { testDir: 'e2e', testIgnore: 'files/*' }),
+  workers: '75%',
   timeout: 180_000,
   expect: { timeout: 30_000 },
   fullyParallel: true,

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { scratchPath } from '../../tests/support/ffmpeg';
+import { auditLibrary } from '../../tests/support/library';
 
 /** Test ids on the screen in front; the navigator keeps those behind it mounted. */
 export const shown = (page, testId) =>
@@ -66,4 +67,48 @@ export const takeFiles = (page) => storedFiles(page, 'takes/');
 export async function openLibrary(page) {
   await page.goto('/?screen=Library');
   await expect(shown(page, 'library-screen')).toBeVisible();
+}
+
+/** Imports a file from a fresh page, and gives the refusal's text, or null once the result is saved. */
+export async function tryImport(page, path, type = 'audio') {
+  await page.goto('/');
+  await pickFile(page, path, `import-${type}`);
+  const result = shown(page, type === 'audio' ? 'result-screen' : 'video-screen');
+  await expect(result.or(shown(page, 'notice')).first()).toBeVisible({ timeout: 120_000 });
+  await expect(shown(page, 'job-progress')).toHaveCount(0, { timeout: 120_000 });
+  return (await result.count()) > 0 ? null : shown(page, 'notice').textContent();
+}
+
+/** The path of the reversal that the app makes of a file. */
+export async function reversalOf(page, path, type = 'audio') {
+  expect(await tryImport(page, path, type)).toBeNull();
+  return downloaded(page);
+}
+
+/** The stored library's takes and whatever is wrong with it. */
+export async function auditStored(page) {
+  const paths = await storedFiles(page);
+  const journal = await page
+    .evaluate(
+      async (name) => {
+        const app = await (
+          await navigator.storage.getDirectory()
+        ).getDirectoryHandle('voice-reversal-recorder');
+        return (
+          await (await (await app.getDirectoryHandle('index')).getFileHandle(name)).getFile()
+        ).text();
+      },
+      paths.find((path) => path.endsWith('.jsonl'))?.slice('index/'.length),
+    )
+    .catch(() => '');
+  return auditLibrary(paths, () => journal);
+}
+
+/** Waits until launch has tidied up, and gives the takes. */
+export async function consistentTakes(page) {
+  let takes;
+  const faults = async () =>
+    ({ takes } = await auditStored(page).catch(() => ({ faults: ['unreadable'] }))).faults;
+  await expect.poll(faults, { intervals: [100], timeout: 60_000 }).toEqual([]);
+  return takes;
 }

@@ -24,7 +24,7 @@ export function Touchable({ role = 'button', onPress, style, ...props }: Touchab
       {...(role !== 'button' && !props.disabled && onKeys({ ' ': onPress }))}
       {...props}
       role={role}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -16,7 +16,7 @@ const SOURCES = `
   core/sources/AudioBufferBaseSourceNode core/sources/AudioBufferQueueSourceNode
   core/sources/AudioScheduledSourceNode core/sources/OscillatorNode core/utils/AudioGraphManager
   core/utils/buffer/BufferProcessorBase core/utils/buffer/QueueBufferProcessor core/utils/param/ParamRenderQueue
-  dsp/FFT dsp/VectorMath dsp/WsolaTimeStretcher`
+  utils/events/PositionChangedDispatcher dsp/FFT dsp/VectorMath dsp/WsolaTimeStretcher`
   .trim()
   .split(/\s+/)
   .map((name) => join(cpp, `audioapi/${name}.cpp`))
@@ -24,6 +24,7 @@ const SOURCES = `
     join(cpp, 'audioapi/libs/pffft/pffft.c'),
     join(reactCommon, 'jsi/jsi/jsi.cpp'),
     join(__dirname, 'binding.cpp'),
+    join(__dirname, 'unused.cpp'),
   );
 
 const FLAGS = [

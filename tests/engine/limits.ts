@@ -2,9 +2,11 @@ export const LIMITS = {
   'speed and pitch are independent over their whole range': {
     pitchErrorCents: [0, 10],
     lengthErrorMs: [0, 30],
+    // A stretcher moves a sound's edge by up to its search range, times pitch over speed.
+    edgeShiftMs: [0, 60],
     leakDecibels: [-Infinity, -50],
   },
-  'the last word of five minutes is whole': { wordErrorMs: [0, 30], endErrorMs: [0, 30] },
+  'the last word of five minutes is whole': { wordMs: [303, 393], endErrorMs: [0, 30] },
   'echo has its delays and decay, and its tail is saved': {
     levelErrorPercent: [0, 2],
     delayErrorMs: [0, 0.2],

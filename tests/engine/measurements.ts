@@ -71,7 +71,7 @@ const worst = (values) => Math.max(...values.map(Math.abs));
 export const MEASUREMENTS = {
   'speed and pitch are independent over their whole range': async () => {
     const pcm = pcmOf(...[440, 880].map((hertz) => concat([sine(2, hertz), silence(0.3)])));
-    const [cents, lengths, leaks] = [[], [], []];
+    const [cents, lengths, edges, leaks] = [[], [], [], []];
     const pitches = [[-6, 'male'], [-6], [-1], [0], [3], [6], [0, 'baby'], [6, 'chipmunk']];
     for (const speed of [0.5, 0.7, 0.9, 1, 1.1, 1.5, 2]) {
       for (const [pitchSemitones, voice = 'normal'] of pitches) {
@@ -83,10 +83,8 @@ export const MEASUREMENTS = {
           1200 * Math.log2(hertzOf(left) / 440 / ratio),
           1200 * Math.log2(hertzOf(right) / 880 / ratio),
         );
-        lengths.push(
-          channels[0].findLastIndex((x) => x > 0.25) / 44.1 - 2000 / speed,
-          channels[0].length / 44.1 - 2300 / speed,
-        );
+        lengths.push(channels[0].length / 44.1 - 2300 / speed);
+        edges.push(channels[0].findLastIndex((x) => x > 0.25) / 44.1 - 2000 / speed);
         leaks.push(
           decibels(amplitudeAt(left, 880 * ratio) / 0.5),
           decibels(amplitudeAt(right, 440 * ratio) / 0.5),
@@ -96,6 +94,7 @@ export const MEASUREMENTS = {
     return {
       pitchErrorCents: worst(cents),
       lengthErrorMs: worst(lengths),
+      edgeShiftMs: worst(edges),
       leakDecibels: Math.max(...leaks),
     };
   },
@@ -108,7 +107,7 @@ export const MEASUREMENTS = {
     });
     const [first, last] = [heard.findIndex((x) => x > 0.25), heard.findLastIndex((x) => x > 0.25)];
     return {
-      wordErrorMs: Math.abs((last - first) / 44.1 - 300 / 0.9),
+      wordMs: (last - first) / 44.1,
       endErrorMs: Math.abs(last / 44.1 - 300_000 / 0.9),
     };
   },

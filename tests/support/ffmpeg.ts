@@ -3,11 +3,17 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-const scratchFolder = mkdtempSync(join(tmpdir(), 'reversal-test-'));
-const removeScratch = () => rmSync(scratchFolder, { recursive: true, force: true });
-// Jest gives each test file a copy of `process` that never exits.
-if (process.env.JEST_WORKER_ID) afterAll(removeScratch);
-else process.on('exit', removeScratch);
+function makeScratchFolder() {
+  const folder = mkdtempSync(join(tmpdir(), 'reversal-test-'));
+  const remove = () => rmSync(folder, { recursive: true, force: true });
+  // Jest gives each test file a copy of `process` that never exits.
+  if (process.env.JEST_WORKER_ID) afterAll(remove);
+  else process.on('exit', remove);
+  return folder;
+}
+
+// On the global, because a test that relaunches the app loads this file again.
+const scratchFolder = (globalThis.scratchFolder ??= makeScratchFolder());
 
 /** A path in a folder of its own, removed when the tests end. */
 export const scratchPath = (name) => join(mkdtempSync(join(scratchFolder, 'f')), name);

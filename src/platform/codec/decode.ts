@@ -52,6 +52,13 @@ async function fromContainer(request: DecodeRequest, limitMs: number): Promise<P
   throwIfCancelled(request.task);
   request.collector.expectedMs = durationMs;
   const pcm = await codec.decode(request);
+  if (durationMsOf(pcm) > limitMs && !isExact) {
+    // The bit rate misled, and decoding may have stopped at the limit: ask for the whole length.
+    const whole = await soundLengthMs(request.uri, 0);
+    throw new AppError('AUDIO_TOO_LONG', {
+      durationMs: Math.max(whole.durationMs, durationMsOf(pcm)),
+    });
+  }
   // Decoders leave in the padding that fills the last packet, which would lead the reversed sound.
   return isExact ? cutTo(pcm, durationMs) : pcm;
 }
@@ -72,9 +79,9 @@ export async function decodeAudio(uri: Uri, options: DecodeOptions = {}): Promis
       ? fromStream(request, limitMs)
       : fromContainer(request(), limitMs));
     throwIfCancelled(options);
-    if (durationMsOf(pcm) <= limitMs) return cutTo(pcm, maxDurationMs);
     const durationMs = durationMsOf(pcm);
-    throw new AppError('AUDIO_TOO_LONG', { durationMs });
+    if (durationMs > limitMs) throw new AppError('AUDIO_TOO_LONG', { durationMs });
+    return cutTo(pcm, maxDurationMs);
   } catch (cause) {
     throw toAppError(cause, 'DECODE_FAILED');
   }

@@ -14,7 +14,7 @@ import type { ContainerInfo } from './types';
 
 const SAMPLED_PACKETS = 100;
 /** A file that its bit rate puts within this many times the limit is cheap enough to just decode. */
-const SAFE_ESTIMATE_FACTOR = 1.25;
+const SAFE_ESTIMATE_FACTOR = 1.05;
 const SEEK_MARGIN_SECONDS = 1;
 
 const AUDIO_EXTENSIONS: Partial<Record<string, string>> = {
