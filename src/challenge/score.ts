@@ -13,6 +13,8 @@ const WARPS = [0.76, 0.87, 1, 1.15, 1.32];
 const ROTATIONS = [0.35, 0.5, 0.65];
 /** Not all of it: a phrase that repeats itself also fits when it is rotated. */
 const CHANCE_WEIGHT = 0.75;
+/** Any two single words are somewhat alike, so a phrase of fewer frames has to fit better. */
+const SHORT_PHRASE = { frames: 80, doubt: 0.12 };
 /** From similarity beyond chance to points. */
 const SCALE = [
   [0.04, 0],
@@ -86,8 +88,9 @@ export async function scoreAttempt(
     0,
     1,
   );
+  const doubt = SHORT_PHRASE.doubt * Math.max(0, 1 - said.frames.length / SHORT_PHRASE.frames);
   const toScore = (similarity: number) =>
-    Math.round(spoken * onScale(similarity - CHANCE_WEIGHT * chance));
+    Math.round(spoken * onScale(similarity - CHANCE_WEIGHT * chance - doubt));
   const marks = pieces.map(({ startMs, endMs }) => {
     const isInside = (index: number) =>
       said.frames[index] * FRAME_MS >= startMs && said.frames[index] * FRAME_MS < endMs;

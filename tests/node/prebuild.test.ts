@@ -9,12 +9,10 @@ const project = scratchPath('project');
 const read = (path) => readFileSync(`${project}/${path}`, 'utf8');
 const IOS = 'ios/VoiceReversalRecorder';
 const permissionsIn = (manifest) =>
-  manifest
-    .match(/<uses-permission[^>]*>/g)
-    .map((tag) => ({
-      name: /permission\.(\w+)/.exec(tag)[1],
-      isRemoved: tag.includes('tools:node="remove"'),
-    }));
+  manifest.match(/<uses-permission[^>]*>/g).map((tag) => ({
+    name: /permission\.(\w+)/.exec(tag)[1],
+    isRemoved: tag.includes('tools:node="remove"'),
+  }));
 
 beforeAll(() => {
   for (const path of ['package.json', 'app.config.js', 'assets', 'plugins', 'src/i18n/locales'])

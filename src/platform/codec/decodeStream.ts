@@ -43,7 +43,9 @@ export function decodeStream(decoder: StreamDecoder, request: DecodeRequest, lim
           await collect(decoder.decode(bytes.subarray(at, at + decodeBytes)));
           if (range || collector.durationMs < ESTIMATE_AFTER_MS) continue;
           const readBytes = Math.min(sizeBytes, start + at + decodeBytes) - firstSoundByte;
-          collector.expectedMs = (collector.durationMs * (sizeBytes - firstSoundByte)) / readBytes;
+          if (!layout)
+            collector.expectedMs =
+              (collector.durationMs * (sizeBytes - firstSoundByte)) / readBytes;
           if (collector.expectedMs > limitMs * ESTIMATE_MARGIN) {
             throw new AppError('AUDIO_TOO_LONG', { durationMs: collector.expectedMs });
           }

@@ -10,6 +10,7 @@ import { endWithin, movingPictureOf, wholeSeconds } from './sound';
 import type { FrameTimes, PictureInfo } from './types';
 
 const FRAMES_FOR_RATE = 120;
+const MAX_LAST_FRAME_SECONDS = 0.5;
 
 export async function requirePicture(input: Input) {
   const track = await movingPictureOf(input);
@@ -32,7 +33,10 @@ export function inspectPicture(uri: Uri, limitMs: number): Promise<PictureInfo> 
     const start = Math.max(0, await track.getFirstTimestamp());
     const limit = start + limitMs / 1000;
     const seen = await endWithin(track, limit);
-    const end = seen > limit ? await wholeSeconds(input, track, seen) : seen;
+    // With reordered frames at a variable rate, the last packet's own duration may be another frame's.
+    const stated = (await track.getDurationFromMetadata()) ?? Infinity;
+    const trimmed = stated < seen && stated > seen - MAX_LAST_FRAME_SECONDS ? stated : seen;
+    const end = trimmed > limit ? await wholeSeconds(input, track, seen) : trimmed;
     return {
       codecName: await codecNameOf(track),
       frameRate: (await track.computePacketStats(FRAMES_FOR_RATE)).averagePacketRate,
