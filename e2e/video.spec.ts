@@ -102,6 +102,7 @@ for (const { kind, make, size } of SHAPED_CLIPS) {
     const source = make();
     const reversed = await reverse(page, source);
     expect([displayedSize(reversed), whiteQuarter(reversed)]).toEqual([size, whiteQuarter(source)]);
+    expect(ffprobe(reversed).video.color_range ?? 'tv').toBe('tv');
     expect(Math.abs(firstColour(reversed)[1] - firstColour(source)[1])).toBeLessThan(6);
     await shown(page, 'direction-toggle').click();
     expect(whiteQuarter(await downloaded(page))).toBe(whiteQuarter(source));

@@ -4,6 +4,12 @@ import { fileURLToPath } from 'node:url';
 
 export const root = fileURLToPath(new URL('..', import.meta.url));
 
+// The command has already said what went wrong; a stack trace of this script would only bury it.
+process.on('uncaughtException', (error) => {
+  console.error(error.status ? error.message : error);
+  process.exit(error.status ?? 1);
+});
+
 /** Runs a command in the project, with its own Node and tools first on the PATH. */
 export function run(command, options = {}) {
   return execSync(command, {

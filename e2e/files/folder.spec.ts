@@ -32,8 +32,8 @@ function pictureDifference(source, reversed) {
       '-i',
       path,
       '-vf',
-      `fps=30,scale=16:16:flags=area${filter}`,
-      ...'-pix_fmt gray -f rawvideo -'.split(' '),
+      `setpts=PTS-STARTPTS,fps=30,scale=16:16:flags=area${filter}`,
+      ...'-vsync passthrough -pix_fmt gray -f rawvideo -'.split(' '),
     ]);
   const [expected, actual] = [frames(source, ',reverse'), frames(reversed, '')];
   const length = Math.min(expected.length, actual.length);

@@ -20,7 +20,11 @@ export function ActionBar({ actions }: { actions: readonly BarAction[] }) {
   return (
     <View style={[styles.bar, { backgroundColor: theme.surface }]}>
       {actions.map(({ label, icon, ...action }) => (
-        <Touchable key={label} {...action} style={styles.action}>
+        <Touchable
+          key={label}
+          {...action}
+          style={[styles.action, actions.length <= 3 && styles.equal]}
+        >
           <Icon icon={icon} size={22} />
           <Text variant="tiny" centered maxFontSizeMultiplier={1.4}>
             {label}
@@ -38,6 +42,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
     borderRadius: radius.lg,
   },
+  // Few enough to share the width equally, with long labels on two lines.
+  equal: { flexBasis: 0 },
   action: {
     flexGrow: 1,
     alignItems: 'center',

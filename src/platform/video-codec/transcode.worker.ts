@@ -12,14 +12,13 @@ import {
   StreamTarget,
   VideoSampleSink,
   WEBM,
-  type InputVideoTrack,
   type StreamTargetChunk,
-  type VideoSample,
 } from 'mediabunny';
 
 import type { ErrorCode } from '../../core/errors';
 import { MAX_FRAME_RATE } from '../../video/flip';
 import { createEncoder } from './encoder.web';
+import { frameMaker } from './frames.web';
 import type { Transcode } from './types';
 
 const WRITE_CHUNK_BYTES = 1024 ** 2;
@@ -29,35 +28,6 @@ const THINNING_SHARE = 0.72;
 interface Host {
   write(bytes: Uint8Array, atByte: number): Promise<void>;
   report(fraction: number): boolean | Promise<boolean>;
-}
-
-/**
- * A canvas turns the picture upright and maps HDR to standard range. It is slower than handing the
- * decoder's frames straight to the encoder, so it is used only where it has work to do.
- */
-async function frameMaker(track: InputVideoTrack, { width, height }: Transcode) {
-  const isTurned = (await track.getRotation()) !== 0 || (await track.getFlip());
-  const isHdr = await track.hasHighDynamicRange();
-  let canvas: OffscreenCanvasRenderingContext2D | null = null;
-  return (sample: VideoSample, seconds: number): VideoFrame => {
-    const timestamp = Math.round(seconds * 1e6);
-    const isPlain = sample.format === 'I420' || sample.format === 'NV12';
-    const hasHdrCurve = /^(pq|hlg)$/.test(sample.colorSpace.transfer ?? '');
-    if (isPlain && !isTurned && !isHdr && !hasHdrCurve) {
-      const frame = sample.toVideoFrame();
-      const timed = new VideoFrame(frame, {
-        timestamp,
-        displayWidth: width,
-        displayHeight: height,
-      });
-      frame.close();
-      return timed;
-    }
-    canvas ??= new OffscreenCanvas(width, height).getContext('2d', { alpha: false })!;
-    canvas.imageSmoothingQuality = 'medium';
-    sample.draw(canvas, 0, 0, width, height);
-    return new VideoFrame(canvas.canvas, { timestamp });
-  };
 }
 
 /** Gives null when it has succeeded or was told to stop. */
@@ -73,16 +43,16 @@ async function transcode(file: Blob, request: Transcode, host: Host) {
   const target = new StreamTarget(stream, { chunked: true, chunkSize: WRITE_CHUNK_BYTES });
   const output = new Output({ format: new Mp4OutputFormat({ fastStart: false }), target });
   const sink = new EncodedVideoPacketSource('avc');
-  output.addVideoTrack(sink);
   let encoder: Awaited<ReturnType<typeof createEncoder>> | undefined;
   let blame: ErrorCode = 'DECODE_FAILED';
   try {
     const track = await input.getPrimaryVideoTrack();
     blame = 'UNSUPPORTED_CODEC';
     if (!track || !(await track.canDecode())) throw new Error('There is no decoder');
-    const makeFrame = await frameMaker(track, request);
+    const { size, tag, makeFrame } = await frameMaker(track, request);
+    output.addVideoTrack(sink, { rotation: tag });
     blame = 'ENCODE_FAILED';
-    encoder = await createEncoder(request, sink);
+    encoder = await createEncoder({ ...request, ...size }, sink);
     await output.start();
 
     const [start, end] = [request.range.startMs / 1000, request.range.endMs / 1000];
@@ -94,7 +64,7 @@ async function transcode(file: Blob, request: Transcode, host: Host) {
       const seconds = Math.max(0, sample.timestamp - start);
       const lastsUntil = sample.timestamp + sample.duration - start;
       const isKept = seconds - keptSeconds >= minGap && (seconds > 0 || lastsUntil > 1e-4);
-      const frame = goesOn && isKept ? makeFrame(sample, seconds) : null;
+      const frame = goesOn && isKept ? await makeFrame(sample, seconds) : null;
       sample.close();
       if (!goesOn) return null;
       if (!frame) continue;

@@ -62,20 +62,22 @@ export function SectionBar({ section, zoom, onSaveSelection }: Props) {
           <Text testID="section" variant="caption" muted style={styles.caption}>
             {section.canLoop ? t('result.section', { start, end }) : t('result.sectionTooShort')}
           </Text>
-          <Button
-            testID="save-selection"
-            size="small"
-            icon={Scissors}
-            label={t('result.saveSelection')}
-            onPress={onSaveSelection}
-          />
-          <IconButton
-            testID="clear-section"
-            variant="soft"
-            icon={X}
-            label={t('result.clearSection')}
-            onPress={section.clear}
-          />
+          <View style={styles.pair}>
+            <Button
+              testID="save-selection"
+              size="small"
+              icon={Scissors}
+              label={t('result.saveSelection')}
+              onPress={onSaveSelection}
+            />
+            <IconButton
+              testID="clear-section"
+              variant="soft"
+              icon={X}
+              label={t('result.clearSection')}
+              onPress={section.clear}
+            />
+          </View>
         </View>
       )}
     </>
@@ -84,7 +86,7 @@ export function SectionBar({ section, zoom, onSaveSelection }: Props) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
-  pair: { flexDirection: 'row', gap: space.sm },
+  pair: { flexDirection: 'row', flexShrink: 1, gap: space.sm },
   grow: { flexGrow: 1 },
   caption: { flexGrow: 1, flexBasis: 90 },
 });

@@ -3,12 +3,14 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Direction } from '../../core/time';
 import { Button, IconButton } from '../../ui/Button';
 import { space } from '../../ui/theme';
 import { useSpaceBar } from '../../ui/useSpaceBar';
+
+const NARROW_WIDTH = 360;
 
 interface Props {
   isPlaying: boolean;
@@ -22,6 +24,8 @@ interface Props {
 
 export function Transport({ isPlaying, direction, onPlayPause, onToggle, children }: Props) {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < NARROW_WIDTH;
   useSpaceBar(onPlayPause);
   return (
     <View style={styles.row}>
@@ -33,7 +37,7 @@ export function Transport({ isPlaying, direction, onPlayPause, onToggle, childre
             aria-checked={direction === 'reversed'}
             aria-label={t('actions.direction')}
             size="small"
-            icon={ArrowLeftRight}
+            icon={isNarrow ? undefined : ArrowLeftRight}
             tint={direction}
             label={t(`common.${direction}`)}
             onPress={onToggle}
