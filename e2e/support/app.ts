@@ -86,7 +86,7 @@ export async function reversalOf(page, path, type = 'audio') {
 }
 
 /** The stored library's takes and whatever is wrong with it. */
-export async function auditStored(page) {
+async function auditStored(page) {
   const paths = await storedFiles(page);
   const journal = await page
     .evaluate(

@@ -36,7 +36,7 @@ const VOICE_SEMITONES: Record<EffectSettings['voice'], number> = {
   chipmunk: 9,
 };
 
-export function sameEffects(a: EffectSettings, b: EffectSettings): boolean {
+function sameEffects(a: EffectSettings, b: EffectSettings): boolean {
   return (
     a.speed === b.speed &&
     a.pitchSemitones === b.pitchSemitones &&

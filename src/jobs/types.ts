@@ -5,8 +5,7 @@ import type { Uri } from '../platform/files/types';
 import type { PickedFile } from '../platform/pick/types';
 import type { Draft } from '../takes/draft';
 
-export type JobState =
-  'queued' | 'decoding' | 'reversing' | 'encoding' | 'done' | 'failed' | 'cancelled';
+type JobState = 'queued' | 'decoding' | 'reversing' | 'encoding' | 'done' | 'failed' | 'cancelled';
 
 /** What a result screen can play while the files are still being saved. */
 export type Preview =

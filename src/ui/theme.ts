@@ -16,7 +16,7 @@ export const typeScale = {
   tiny: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
 } as const satisfies Record<string, TextStyle>;
 
-export interface Tint {
+interface Tint {
   /** A filled control, and the text on it. */
   solid: string;
   onSolid: string;

@@ -19,6 +19,8 @@ export function followPlayer(player: Player, onPosition: (positionMs: number) =>
   };
 }
 
+const MIN_MOVE = 1 / 1500;
+
 export const NATIVE_DRIVER = { useNativeDriver: Platform.OS !== 'web' };
 
 /** How far the player is through a stretch of its sound, from 0 to 1. It moves without a render. */
@@ -27,7 +29,12 @@ export function usePlayedFraction(player: Player | null, startMs = 0, spanMs?: n
   useEffect(() => {
     if (!player) return played.setValue(0);
     const span = spanMs ?? player.durationMs;
-    return followPlayer(player, (positionMs) => played.setValue((positionMs - startMs) / span));
+    let shown = -1;
+    return followPlayer(player, (positionMs) => {
+      const fraction = (positionMs - startMs) / span;
+      // Across five minutes, most frames would move the playhead by far less than a pixel.
+      if (Math.abs(fraction - shown) >= MIN_MOVE) played.setValue((shown = fraction));
+    });
   }, [player, played, startMs, spanMs]);
   return played;
 }

@@ -15,12 +15,12 @@ export interface PlannedFrame extends FrameTime {
 }
 
 /** Which thirtieth of a second a time falls in. */
-export function slotOf(seconds: number): number {
+function slotOf(seconds: number): number {
   return Math.floor((seconds + ROUNDING_SECONDS) * MAX_FRAME_RATE);
 }
 
 /** Whether any second holds more frames than the cap allows. */
-export function isTooFast(times: readonly number[]): boolean {
+function isTooFast(times: readonly number[]): boolean {
   const span = Math.min(MAX_FRAME_RATE, times.length - 1);
   const shortest = span / TOLERATED_FRAME_RATE - ROUNDING_SECONDS;
   return times.some((time, index) => index >= span && time - times[index - span] < shortest);

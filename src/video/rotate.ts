@@ -3,7 +3,12 @@ import type { Size } from './targetSize';
 type Plane = Uint8Array | Uint16Array;
 
 /** Writes `from`, which is `size`, into `to`, turned clockwise by 90, 180 or 270 degrees. */
-export function rotatePlane(from: Plane, to: Plane, { width, height }: Size, degrees: number): void {
+export function rotatePlane(
+  from: Plane,
+  to: Plane,
+  { width, height }: Size,
+  degrees: number,
+): void {
   if (degrees === 180) {
     to.set(from);
     to.reverse();

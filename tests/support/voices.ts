@@ -21,7 +21,7 @@ function at44100(wav) {
 }
 
 /** Pitch and formants times `shift`, pace times `tempo`, and room noise `noiseDecibels` below the speech. */
-export function inRoom(samples, { shift = 1, tempo = 1, noiseDecibels = 60 }, random) {
+function inRoom(samples, { shift = 1, tempo = 1, noiseDecibels = 60 }, random) {
   const stretcher = new Stretcher(1, samples.length + 20_000);
   Object.assign(stretcher, { speed: tempo, pitchRatio: shift });
   stretcher.push([concat([samples, new Float32Array(20_000)])]);
@@ -77,7 +77,7 @@ export function digitSpeakers(folder, random) {
   };
 }
 
-export const VOCABULARY = {
+const VOCABULARY = {
   en: 'morning yellow river garden chicken window purple monkey table coffee happy dragon',
   es: 'mañana caballo ventana rojo pequeño ciudad perro cocina libro guitarra verde playa',
   de: 'morgen fenster kuchen straße grün vogel wasser schule apfel winter lustig hund',

@@ -1,7 +1,7 @@
 import type { Pcm } from '../../audio/pcm';
 
 // The part of Web Audio that browsers and react-native-audio-api have in common.
-export interface GraphParam {
+interface GraphParam {
   setTargetAtTime(target: number, startTime: number, timeConstant: number): unknown;
 }
 
@@ -36,7 +36,7 @@ export interface Engine {
   createVoice(channelCount: number, reservedFrames: number): Voice;
 }
 
-export interface OfflineEngine extends Engine {
+interface OfflineEngine extends Engine {
   render(): Promise<Pcm>;
 }
 

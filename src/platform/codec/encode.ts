@@ -8,7 +8,7 @@ import type { AppPath } from '../files/types';
 
 export const M4A_MIME_TYPE = 'audio/mp4';
 
-export function aacBitsPerSecond(channelCount: number): number {
+function aacBitsPerSecond(channelCount: number): number {
   return channelCount === 1 ? 96_000 : 160_000;
 }
 

@@ -18,7 +18,7 @@ export async function requirePicture(input: Input) {
   return track;
 }
 
-export function bytesOf(source: AllowSharedBufferSource | undefined): Uint8Array {
+function bytesOf(source: AllowSharedBufferSource | undefined): Uint8Array {
   if (!source) return new Uint8Array();
   return ArrayBuffer.isView(source)
     ? new Uint8Array(source.buffer, source.byteOffset, source.byteLength)

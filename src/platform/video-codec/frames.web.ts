@@ -17,12 +17,19 @@ async function rotated(frame: VideoFrame, degrees: number, timestamp: number): P
     const size = index === 0 ? { width, height } : { width: width / 2, height: height / 2 };
     // NV12 keeps each pair of colour values together.
     const Plane = index > 0 && frame.format === 'NV12' ? Uint16Array : Uint8Array;
-    const planeOf = ({ buffer }: Uint8Array<ArrayBuffer>) => new Plane(buffer, offset, size.width * size.height);
+    const planeOf = ({ buffer }: Uint8Array<ArrayBuffer>) =>
+      new Plane(buffer, offset, size.width * size.height);
     rotatePlane(planeOf(from), planeOf(to), size, degrees);
   });
   const size = turned({ width, height }, degrees);
   const { format, colorSpace } = frame;
-  return new VideoFrame(to, { format: format!, colorSpace, timestamp, codedWidth: size.width, codedHeight: size.height });
+  return new VideoFrame(to, {
+    format: format!,
+    colorSpace,
+    timestamp,
+    codedWidth: size.width,
+    codedHeight: size.height,
+  });
 }
 
 /**
@@ -38,12 +45,18 @@ export async function frameMaker(track: InputVideoTrack, request: Transcode) {
 
   async function makeFrame(sample: VideoSample, seconds: number): Promise<VideoFrame> {
     const timestamp = Math.round(seconds * 1e6);
-    const isPlain = (sample.format === 'I420' || sample.format === 'NV12') && !/^(pq|hlg)$/.test(sample.colorSpace.transfer ?? '');
+    const isPlain =
+      (sample.format === 'I420' || sample.format === 'NV12') &&
+      !/^(pq|hlg)$/.test(sample.colorSpace.transfer ?? '');
     if (isPlain && !needsCanvas) {
       const frame = sample.toVideoFrame();
       try {
         if (rotation !== tag) return await rotated(frame, rotation, timestamp);
-        return new VideoFrame(frame, { timestamp, displayWidth: size.width, displayHeight: size.height });
+        return new VideoFrame(frame, {
+          timestamp,
+          displayWidth: size.width,
+          displayHeight: size.height,
+        });
       } finally {
         frame.close();
       }
