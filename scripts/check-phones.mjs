@@ -2,7 +2,7 @@
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { SourceMap } from 'node:module';
 
-import { licencesOf } from './licences.mjs';
+import { licencesOf, sourcesOf } from './licences.mjs';
 import { missingGlobals } from './phone-globals.mjs';
 import { root, run, succeeds } from './run.mjs';
 
@@ -34,7 +34,7 @@ function checkGlobals(platform) {
     readFileSync(bundle, 'utf8'),
     (line, column) => map.findEntry(line - 1, column).originalSource,
   );
-  const webFiles = map.payload.sources.filter((path) =>
+  const webFiles = sourcesOf(map.payload).filter((path) =>
     /^\/src\/.*\.(web|worker|worklet)\./.test(path),
   );
   if (missing.length + webFiles.length > 0)

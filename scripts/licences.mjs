@@ -9,12 +9,13 @@ const FFMPEG_SOURCES = {
   '@audio/decode-wma': 'WMA decoder',
 };
 
+export const sourcesOf = (map) =>
+  map.sources ?? map.sections.flatMap((section) => sourcesOf(section.map));
+
 function packageFolders(exportFolder) {
   const maps = readdirSync(exportFolder, { recursive: true }).filter((name) =>
     name.endsWith('.map'),
   );
-  const sourcesOf = (map) =>
-    map.sources ?? map.sections.flatMap((section) => sourcesOf(section.map));
   const sources = maps.flatMap((name) =>
     sourcesOf(JSON.parse(readFileSync(join(exportFolder, name), 'utf8'))),
   );

@@ -16,8 +16,9 @@ const PROVIDED = new Set(
 
 /** Names that a library uses only behind a check of its own, or in parts that the app never calls. */
 const UNREACHED = {
+  dayjs: 'define',
   mediabunny:
-    'AudioBuffer AudioContext AudioData AudioDecoder AudioEncoder EncodedAudioChunk EncodedVideoChunk FinalizationRegistry HTMLCanvasElement HTMLImageElement HTMLVideoElement ImageBitmap MediaStream MediaStreamTrack MediaStreamTrackProcessor OffscreenCanvas SVGImageElement SharedArrayBuffer VideoDecoder VideoEncoder VideoFrame VideoColorSpace Worker document createImageBitmap',
+    'CanvasRenderingContext2D OffscreenCanvasRenderingContext2D OfflineAudioContext SuppressedError AudioBuffer AudioContext AudioData AudioDecoder AudioEncoder EncodedAudioChunk EncodedVideoChunk FinalizationRegistry HTMLCanvasElement HTMLImageElement HTMLVideoElement ImageBitmap MediaStream MediaStreamTrack MediaStreamTrackProcessor OffscreenCanvas SVGImageElement SharedArrayBuffer VideoDecoder VideoEncoder VideoFrame VideoColorSpace Worker document createImageBitmap',
 };
 
 /** The libraries that know they run on phones are left to look after themselves. */

@@ -59,10 +59,10 @@ export function safeGain(envelope: Float32Array, speed: number, depth: number): 
   const bounds = new Float32Array(Math.ceil(envelope.length / speed));
   let highest = 0;
   for (let block = 0; block < bounds.length; block++) {
-    const first = Math.max(0, ((block * speed) | 0) - SMEAR_BLOCKS);
-    const last = Math.min(envelope.length - 1, (((block + 1) * speed) | 0) + SMEAR_BLOCKS);
+    // Outside the envelope a read is undefined, which is never the larger.
+    const last = (((block + 1) * speed) | 0) + SMEAR_BLOCKS;
     let bound = 0;
-    for (let source = first; source <= last; source++) {
+    for (let source = ((block * speed) | 0) - SMEAR_BLOCKS; source <= last; source++) {
       if (envelope[source] > bound) bound = envelope[source];
     }
     if (block >= delayBlocks) bound += feedback * bounds[block - delayBlocks];

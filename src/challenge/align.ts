@@ -5,7 +5,7 @@ import { FEATURE_COUNT } from './features';
 const REACH = { share: 0.18, min: 12, max: 40 };
 /** What it costs to hold one side still. Without it, any two phrases can be bent to fit. */
 const STALL_COST = 0.15;
-const CHUNK_CELLS = 4000;
+const CHUNK_CELLS = 2000;
 
 const [BOTH, SOURCE, ATTEMPT] = [0, 1, 2];
 

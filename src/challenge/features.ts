@@ -110,6 +110,6 @@ export async function featuresOf(speech: Speech, warp: number, task: Task): Prom
       for (let at = from; at < from + FEATURE_COUNT; at++) features[at] *= scale;
     }
   };
-  await inChunks(count, 512, toUnitLength, task);
+  await inChunks(count, 256, toUnitLength, task);
   return features;
 }

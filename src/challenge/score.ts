@@ -5,12 +5,13 @@ import type { TimeRange } from '../core/time';
 import { alignedSimilarity } from './align';
 import { FEATURE_COUNT, featuresOf } from './features';
 import { FRAME_MS } from './spectrum';
-import { articulationOf, speechOf } from './speech';
+import { articulationOf, speechOf, type Speech } from './speech';
 
 const MIN_SPEECH_FRAMES = 5;
 /** How much higher the attempt's formants may lie than the source's: from a child's copy of a man to the reverse. */
-const WARPS = [0.76, 0.87, 1, 1.15, 1.32];
-const ROTATIONS = [0.35, 0.5, 0.65];
+const WARP = { step: 1.15, maxSteps: 2 };
+/** One rotation of a long phrase already gives a steady figure. */
+const ROTATIONS = { short: [0.35, 0.5, 0.65], long: [0.5], longFromFrames: 200 };
 /** Not all of it: a phrase that repeats itself also fits when it is rotated. */
 const CHANCE_WEIGHT = 0.75;
 /** Any two single words are somewhat alike, so a phrase of fewer frames has to fit better. */
@@ -42,21 +43,44 @@ function onScale(excess: number): number {
   return from + ((to - from) * (excess - fromAt)) / (toAt - fromAt);
 }
 
+/** Starts with voices of one size, and goes on in whichever direction fits better. */
+async function bestMatch(said: Speech, echoed: Speech, task: Task) {
+  const matchAt = async (steps: number) => {
+    // Half the warp goes each way, so that neither side runs out of spectrum.
+    const half = WARP.step ** (steps / 2);
+    const sides = [await featuresOf(said, 1 / half, task), await featuresOf(echoed, half, task)];
+    return { sides, ...(await alignedSimilarity(sides[0], sides[1], task)) };
+  };
+  const level = await matchAt(0);
+  let best = level;
+  for (const direction of [1, -1]) {
+    for (let steps = 1; steps <= WARP.maxSteps; steps++) {
+      const match = await matchAt(direction * steps);
+      if (match.overall <= best.overall) break;
+      best = match;
+    }
+    if (best !== level) break;
+  }
+  return best;
+}
+
 /** How well the same sounds fit in the wrong order: what this voice in this room gets for nothing. */
 async function chanceSimilarity(
   source: Float32Array,
   attempt: Float32Array,
   task: Task,
 ): Promise<number> {
+  const isLong = attempt.length / FEATURE_COUNT >= ROTATIONS.longFromFrames;
+  const shares = isLong ? ROTATIONS.long : ROTATIONS.short;
   let sum = 0;
-  for (const share of ROTATIONS) {
+  for (const share of shares) {
     const cut = Math.round((share * attempt.length) / FEATURE_COUNT) * FEATURE_COUNT;
     const rotated = new Float32Array(attempt.length);
     rotated.set(attempt.subarray(cut));
     rotated.set(attempt.subarray(0, cut), attempt.length - cut);
     sum += (await alignedSimilarity(source, rotated, task)).overall;
   }
-  return sum / ROTATIONS.length;
+  return sum / shares.length;
 }
 
 /** How well `flipped` says what `source` says, whoever speaks. `pieces` are in the source's time. */
@@ -70,16 +94,7 @@ export async function scoreAttempt(
   if (Math.min(said.frames.length, echoed.frames.length) < MIN_SPEECH_FRAMES) {
     return { score: 0, marks: pieces.map(() => 0) };
   }
-  let best = { overall: -Infinity, byFrame: new Float32Array(), sides: [] as Float32Array[] };
-  for (const warp of WARPS) {
-    // Half the warp goes each way, so that neither side runs out of spectrum.
-    const sides = [
-      await featuresOf(said, warp ** -0.5, task),
-      await featuresOf(echoed, warp ** 0.5, task),
-    ];
-    const match = await alignedSimilarity(sides[0], sides[1], task);
-    if (match.overall > best.overall) best = { ...match, sides };
-  }
+  const best = await bestMatch(said, echoed, task);
   const chance = await chanceSimilarity(best.sides[0], best.sides[1], task);
   const articulation =
     (await articulationOf(echoed, task)) / ((await articulationOf(said, task)) || 1e-9);

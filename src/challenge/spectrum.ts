@@ -2,7 +2,8 @@ import { frameCountOf, SAMPLE_RATE, type Pcm } from '../audio/pcm';
 import { inChunks, type Task } from '../core/task';
 
 const DECIMATION = 5;
-const FILTER_TAPS = 21;
+const HALF_TAPS = 10;
+const FILTER_TAPS = 2 * HALF_TAPS + 1;
 const FFT_SIZE = 256;
 export const BIN_COUNT = FFT_SIZE / 2;
 export const BIN_HERTZ = SAMPLE_RATE / DECIMATION / FFT_SIZE;
@@ -15,7 +16,7 @@ const table = (length: number, value: (index: number) => number) =>
 const hann = (index: number, length: number) => Math.sin((Math.PI * (index + 0.5)) / length) ** 2;
 
 const LOW_PASS = table(FILTER_TAPS, (tap) => {
-  const x = (Math.PI * (tap - (FILTER_TAPS - 1) / 2)) / DECIMATION;
+  const x = (Math.PI * (tap - HALF_TAPS)) / DECIMATION;
   return (hann(tap, FILTER_TAPS) * (x === 0 ? 1 : Math.sin(x) / x)) / DECIMATION;
 });
 const WINDOW = table(FFT_SIZE, (index) => hann(index, FFT_SIZE));
@@ -33,9 +34,11 @@ async function speechBand(pcm: Pcm, task: Task): Promise<Float32Array> {
     let previous = 0;
     const filter = (start: number, end: number) => {
       for (let index = start; index < end; index++) {
-        let sum = 0;
-        for (let tap = 0, at = index * DECIMATION; tap < FILTER_TAPS; tap++, at++) {
-          sum += LOW_PASS[tap] * channel[at];
+        // The filter is symmetric, so its two halves share their weights.
+        const middle = index * DECIMATION + HALF_TAPS;
+        let sum = LOW_PASS[HALF_TAPS] * channel[middle];
+        for (let reach = 1; reach <= HALF_TAPS; reach++) {
+          sum += LOW_PASS[HALF_TAPS + reach] * (channel[middle - reach] + channel[middle + reach]);
         }
         band[index] += sum - PRE_EMPHASIS * previous;
         previous = sum;
@@ -90,6 +93,6 @@ export async function powerSpectra(pcm: Pcm, task: Task): Promise<Float32Array> 
       }
     }
   };
-  await inChunks(frameCount, 32, transformPairs, task);
+  await inChunks(frameCount, 16, transformPairs, task);
   return spectra;
 }

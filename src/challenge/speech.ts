@@ -22,7 +22,7 @@ export async function speechOf(pcm: Pcm, task: Task): Promise<Speech> {
     for (let at = start * BIN_COUNT; at < end * BIN_COUNT; at++)
       powers[(at / BIN_COUNT) | 0] += spectra[at];
   };
-  await inChunks(powers.length, 256, sumFrames, task);
+  await inChunks(powers.length, 128, sumFrames, task);
   const sorted = powers.slice().sort();
   const [quiet, loud] = [0.08, 0.95].map((share) => sorted[Math.floor(share * sorted.length)]);
   const all = Array.from(powers.keys());
