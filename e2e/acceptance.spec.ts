@@ -195,6 +195,18 @@ test('a recording can be discarded, and leaving the app keeps it', async ({ page
   await expect(shown(page, 'card-original')).toContainText(/0:0[23]/);
 });
 
+test('opening a take ends a running recording, and keeps it', async ({ page }) => {
+  await page.goto('/');
+  await importAudio(page, toneThenSilence());
+  await page.goto('/');
+  await shown(page, 'record-button').click();
+  await expect(shown(page, 'record-timer')).toHaveText(/0:0[1-9]/);
+  await shown(page, 'tab-library').click();
+  await shown(page, 'take-row').first().click();
+  await expect.poll(() => takeFiles(page)).toHaveLength(4);
+  await expect(shown(page, 'card-reversed')).toContainText('0:02');
+});
+
 test('under 50 MB free, recording is blocked', async ({ page }) => {
   await page.addInitScript(() => {
     navigator.storage.estimate = async () => ({ quota: 49 * 1024 ** 2, usage: 0 });

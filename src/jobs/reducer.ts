@@ -14,6 +14,11 @@ export function isRunning({ state }: Job): boolean {
   return state !== 'done' && state !== 'failed' && state !== 'cancelled';
 }
 
+/** Whether dropping the job would lose the only copy of a recording. */
+export function holdsRecording({ origin, error }: Job): boolean {
+  return origin === 'recording' && error?.code !== 'TOO_SHORT' && error?.code !== 'CRASHED';
+}
+
 /** Returns `job` itself for an event that changes nothing, or that comes after the job has ended. */
 export function reduceJob(job: Job, event: JobEvent): Job {
   if (job.state === 'failed') {

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { canRetry } from '../core/errors';
 import { errorText } from '../i18n/format';
+import { holdsRecording } from '../jobs/reducer';
 import { cancelJob, retryJob } from '../jobs/runner';
 import type { Job } from '../jobs/types';
 import { Notice, type NoticeAction } from '../ui/Notice';
@@ -18,7 +19,7 @@ interface Props {
 export function JobStatus({ job, actions = [] }: Props) {
   const { t } = useTranslation();
   const { id, state, error } = job;
-  const mayDrop = async () => job.origin !== 'recording' || confirmDiscardRecording();
+  const mayDrop = async () => !holdsRecording(job) || confirmDiscardRecording();
 
   if (state === 'done' || state === 'cancelled') return null;
   if (state !== 'failed') {
@@ -27,7 +28,7 @@ export function JobStatus({ job, actions = [] }: Props) {
   }
   if (!error) return null;
   const retry = { testID: 'job-retry', label: t('common.retry'), onPress: () => retryJob(id) };
-  const dismiss = async () => (!canRetry(error) || (await mayDrop())) && cancelJob(id);
+  const dismiss = async () => (await mayDrop()) && cancelJob(id);
   return (
     <Notice
       message={errorText(error)}

@@ -6,7 +6,7 @@ export const LIMITS = {
     edgeShiftMs: [0, 60],
     leakDecibels: [-Infinity, -50],
   },
-  'the last word of five minutes is whole': { wordMs: [303, 393], endErrorMs: [0, 30] },
+  'the last word of five minutes is whole': { wordMs: [303, 363], endErrorMs: [0, 30] },
   'echo has its delays and decay, and its tail is saved': {
     levelErrorPercent: [0, 2],
     delayErrorMs: [0, 0.2],

@@ -2,7 +2,7 @@ import { files } from '.';
 import { throwIfCancelled, type Task } from '../../core/task';
 import type { AppPath, FileReader, FileWriter, Uri } from './types';
 
-const COPY_CHUNK_BYTES = 4 * 1024 ** 2;
+const COPY_CHUNK_BYTES = 1024 ** 2;
 
 export async function reading<T>(uri: Uri, read: (reader: FileReader) => Promise<T>): Promise<T> {
   const reader = await files.open(uri);

@@ -1,3 +1,5 @@
+import { transfer } from 'comlink';
+
 import { toAppError, type ErrorCode } from '../../core/errors';
 import { lazyWorker } from '../lazyWorker.web';
 import { blobOf, findBlob } from './blobs.web';
@@ -33,7 +35,8 @@ export const files: Files = {
   async create(path, options) {
     await onDisk((disk) => disk.open(path, options?.keep ?? false));
     return {
-      write: (bytes, atByte) => onDisk((disk) => disk.write(path, bytes, atByte)),
+      write: (bytes, atByte) =>
+        onDisk((disk) => disk.write(path, transfer(bytes, [bytes.buffer]), atByte)),
       close: () => onDisk((disk) => disk.close(path)),
     };
   },

@@ -11,7 +11,10 @@ export interface FileReader {
 }
 
 export interface FileWriter {
-  /** Goes on from the last write, or writes at `atByte`. Once this resolves, the bytes survive a crash of the app. */
+  /**
+   * Goes on from the last write, or writes at `atByte`. It takes the array's buffer over.
+   * Once it resolves, the bytes survive a crash of the app.
+   */
   write(bytes: Uint8Array, atByte?: number): Promise<void>;
   close(): Promise<void>;
 }

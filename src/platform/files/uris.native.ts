@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Paths } from 'expo-file-system';
 
 import type { Uri } from './types';
 
@@ -7,5 +7,5 @@ const APP_FOLDER = 'library';
 
 /** The address that native code needs. It holds only until the next update of the app. */
 export function nativeUriOf(uri: Uri): string {
-  return uri.includes('://') ? uri : new File(Paths.document, APP_FOLDER, uri).uri;
+  return uri.includes('://') ? uri : Paths.join(Paths.document, APP_FOLDER, uri);
 }

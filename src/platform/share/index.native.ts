@@ -29,7 +29,7 @@ async function openSheet(options: () => Promise<ShareOptions>): Promise<'done' |
 async function fileOptions({ path, fileName, mimeType }: OutgoingFile): Promise<ShareOptions> {
   clearLeftovers();
   sharedFolder().create();
-  // Joining would escape the name only in part, and "%" or "#" would change the address.
+  // Joining would leave "[" and the like unescaped, which no file address may hold.
   const copy = new File(`${sharedFolder().uri.replace(/\/$/, '')}/${encodeURIComponent(fileName)}`);
   await new File(nativeUriOf(path)).copy(copy);
   return { url: copy.uri, type: mimeType };

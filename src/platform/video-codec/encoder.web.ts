@@ -5,7 +5,7 @@ import type { Transcode } from './types';
 
 const KEY_FRAME_SECONDS = 2;
 /** Frames wait uncompressed, and a 4K one is 12 MB. */
-const MAX_WAITING_FRAMES = 3;
+const MAX_WAITING_FRAMES = 2;
 /** High, Main and Constrained Baseline, at level 3.1. */
 const PROFILES = ['avc1.64001f', 'avc1.4d001f', 'avc1.42e01f'];
 

@@ -32,7 +32,7 @@ interface Host {
 
 /** Gives null when it has succeeded or was told to stop. */
 async function transcode(file: Blob, request: Transcode, host: Host) {
-  const source = new BlobSource(file);
+  const source = new BlobSource(file, { maxCacheSize: WRITE_CHUNK_BYTES, useStreamReader: false });
   const input = new Input({ source, formats: [MP4, QTFF, MATROSKA, WEBM, MPEG_TS] });
   const stream = new WritableStream<StreamTargetChunk>({
     write({ data, position }) {

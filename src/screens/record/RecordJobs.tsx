@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { canRetry } from '../../core/errors';
 import { useJobs } from '../../jobs/hooks';
+import { holdsRecording } from '../../jobs/reducer';
 import { cancelJob, forgetJob, jobs } from '../../jobs/runner';
 import type { Job } from '../../jobs/types';
 import { useTake } from '../../takes/hooks';
@@ -11,9 +12,8 @@ import { JobStatus } from '../JobStatus';
 import { resultRouteOf } from '../routes';
 
 export function clearRefusals(): void {
-  for (const { id, error, origin } of jobs.get()) {
-    const holdsRecording = origin === 'recording' && error?.code !== 'TOO_SHORT';
-    if (error && !canRetry(error) && !holdsRecording) cancelJob(id);
+  for (const job of jobs.get()) {
+    if (job.error && !canRetry(job.error) && !holdsRecording(job)) cancelJob(job.id);
   }
 }
 

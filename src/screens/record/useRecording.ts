@@ -1,4 +1,5 @@
-import { useRef, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { toAppError, type AppError } from '../../core/errors';
@@ -25,6 +26,10 @@ export function useRecording() {
   const [error, setError] = useState<AppError | null>(null);
   // A ref, because a second tap can come before the first has rendered.
   const current = useRef<Session | null>(null);
+
+  // A screen over the tabs may play, and on iOS that would silence the microphone. So the take ends first.
+  const tabs = useNavigation().getParent();
+  useEffect(() => tabs?.addListener('blur', () => void current.current?.recording?.stop()), [tabs]);
 
   async function start() {
     const session: Session = {};

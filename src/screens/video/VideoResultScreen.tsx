@@ -125,7 +125,8 @@ export function VideoResultScreen({ route }: ScreenProps<'VideoResult'>) {
       {take && <TakeLinks take={take} />}
       <ClipStage>
         {SIDES.map((each) => {
-          const uri = uris[each];
+          // While the job runs, a second decoder would take memory and time from it.
+          const uri = take || each === side ? uris[each] : undefined;
           const onError = (failure: AppError) =>
             uri && setErrors((known) => ({ ...known, [uri]: failure }));
           return (

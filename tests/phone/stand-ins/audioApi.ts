@@ -113,7 +113,10 @@ class BaseContext {
 export class OfflineAudioContext extends BaseContext {
   constructor(channelCount, length) {
     super();
-    this.startRendering = async () => this.render(channelCount, length);
+    this.startRendering = async () => {
+      fakeSpeaker.onRender?.(4 * channelCount * length);
+      return this.render(channelCount, length);
+    };
   }
 }
 
@@ -143,6 +146,8 @@ export const fakeSpeaker = {
       ? live.render(2, length).channels
       : [0, 1].map(() => new Float32Array(length));
   },
+  /** Called with the size of the result in bytes, just before an offline render. */
+  onRender: null,
   isRunning: () => live?.isRunning ?? false,
   interrupt: () => system.emit('interruption', { type: 'began', shouldResume: false }),
   engineHeapBytes: () => call('heapBytes'),

@@ -82,6 +82,11 @@ export class Directory extends Entry {
 export const FileMode = { ReadOnly: 'r', ReadWrite: 'rw' };
 
 export class File extends Entry {
+  constructor(...parts) {
+    super(...parts);
+    // As on iOS.
+    if (this.uri.endsWith('/')) throw new Error('tried to create a file with a directory path');
+  }
   get exists() {
     return this.stat?.isFile() ?? false;
   }
@@ -135,5 +140,6 @@ export const Paths = {
   get availableDiskSpace() {
     return fakeDisk.freeBytes;
   },
+  join: (...parts) => new Entry(...parts).uri,
   basename: (uri) => basename(localPath(uri)),
 };

@@ -10,8 +10,7 @@ import { fakeDisk } from '../stand-ins/fileSystem';
 import { fakePicker } from '../stand-ins/pickers';
 import { received } from '../stand-ins/share';
 
-export const until = (check) =>
-  waitFor(check, { timeout: Number(process.env.UNTIL ?? 90_000), interval: 20 });
+export const until = (check) => waitFor(check, { timeout: 90_000, interval: 20 });
 export const find = (testId) => until(() => screen.getByTestId(testId));
 export const press = async (testId) => fireEvent.press(await find(testId));
 
