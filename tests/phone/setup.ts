@@ -7,6 +7,7 @@ jest.mock('expo-video', () => require('./stand-ins/video'));
 jest.mock('expo-document-picker', () => require('./stand-ins/pickers'));
 jest.mock('react-native-image-picker', () => require('./stand-ins/pickers'));
 jest.mock('react-native-share', () => require('./stand-ins/share'));
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./stand-ins/Modal'));
 jest.mock('react-native-get-random-values', () => ({}));
 jest.mock(
   'react-native-safe-area-context',

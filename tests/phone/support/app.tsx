@@ -66,14 +66,7 @@ export async function shared(action = () => press('share')) {
   return received[0].path;
 }
 
-/** iOS reports when a sheet has gone, and only then is its answer acted on. */
-export async function answer(choice) {
-  await press(`dialog-${choice}`);
-  const [sheet] = screen.container.queryAll(
-    (node) => node.props.onDismiss && node.props.visible === false,
-  );
-  if (sheet) await fireEvent(sheet, 'dismiss');
-}
+export const answer = (choice) => press(`dialog-${choice}`);
 
 /** What the loudspeaker plays in the next seconds, which pass faster than on a clock. */
 export async function hear(seconds) {
